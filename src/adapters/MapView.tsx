@@ -1,0 +1,6 @@
+import type { Coordinates } from '@/utils/distance';
+
+export interface MapViewProps {
+  center: Coordinates;
+  radiusM: number;
+}

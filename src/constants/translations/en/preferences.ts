@@ -1,0 +1,16 @@
+export const preferences = {
+  title: 'Settings',
+  subtitle: 'Everything stays on this phone',
+  defaults: 'Defaults',
+  currency: 'Currency',
+  tip: 'Tip',
+  tipTitle: 'Default tip',
+  tipLabel: 'Tip percentage',
+  tipHelp: 'Offered on every bill, and never added unless you choose it.',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  yourData: 'Your data',
+  importPlaces: 'Import places',
+  importPlacesHelp: 'From Google Maps, Mapstr or a spreadsheet',
+  footer: 'No account. No tracking. Your diary is yours.',
+};

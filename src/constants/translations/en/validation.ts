@@ -1,0 +1,15 @@
+export const validation = {
+  nameRequired: 'Enter a name.',
+  formatTooLong: (maxLength: number) => `Use ${maxLength} characters or fewer.`,
+  website: 'Enter a web address, such as example.com or https://example.com.',
+  latitude: 'Enter a latitude from -90 to 90.',
+  longitude: 'Enter a longitude from -180 to 180.',
+  coordinatePair: 'Enter both latitude and longitude, or neither.',
+  rating: 'Choose 1 to 5 stars.',
+  partySize: 'Choose 1 to 50 people.',
+  currency: 'Choose a currency from the list.',
+  formatAmountExample: (example: string) => `Enter an amount, such as ${example}.`,
+  tipPercent: 'Enter a percentage from 0 to 100.',
+  tipNeedsBill: 'Enter the bill to work out this tip.',
+  futureDate: 'A visit can be at most one day ahead.',
+};

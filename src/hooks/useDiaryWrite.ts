@@ -1,0 +1,52 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+
+import { strings } from '@/constants/translations/en';
+import { useFeedback } from '@/context/feedback';
+import { useRuntime, type Runtime } from '@/context/runtime';
+
+import { DIARY_QUERY_KEY } from './useDiaryQuery';
+
+export interface DiaryWrite {
+  isWriting: boolean;
+  /**
+   * Runs `write`, calls `onSuccess` and refreshes every read; a failure shows a toast instead.
+   * A call during another write is ignored, so a double tap writes once.
+   */
+  runWrite<Result>(
+    write: (runtime: Runtime) => Promise<Result>,
+    onSuccess?: (result: Result) => void,
+  ): Promise<void>;
+}
+
+/** Returns the function that reloads the reads on screen and drops all other cached reads. */
+export function useRefreshDiary(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.removeQueries({ queryKey: [DIARY_QUERY_KEY], type: 'inactive' });
+    return queryClient.invalidateQueries({ queryKey: [DIARY_QUERY_KEY] });
+  };
+}
+
+export function useDiaryWrite(): DiaryWrite {
+  const runtime = useRuntime();
+  const refreshDiary = useRefreshDiary();
+  const { showToast } = useFeedback();
+  const [isWriting, setIsWriting] = useState(false);
+  const isLockedRef = useRef(false);
+
+  return {
+    isWriting,
+    async runWrite(write, onSuccess) {
+      if (isLockedRef.current) return;
+      isLockedRef.current = true;
+      setIsWriting(true);
+      const [outcome] = await Promise.allSettled([write(runtime)]);
+      if (outcome.status === 'fulfilled') onSuccess?.(outcome.value);
+      else showToast(strings.common.errors.write);
+      await refreshDiary();
+      isLockedRef.current = false;
+      setIsWriting(false);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { strings } from '@/constants/translations/en';
+
+export function ImportPlacesScreen(): ReactElement {
+  return <ScreenHeader title={strings.placeImport.title} />;
+}

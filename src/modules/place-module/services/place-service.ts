@@ -1,0 +1,77 @@
+import type { ServiceContext } from '@/context/runtime';
+import { writeRecords } from '@/database/record-repository';
+import { deleteUnreferencedPhotos } from '@/modules/photo-module/services/file-cleanup-service';
+import { placeSchema, type Place, type PlaceFields } from '@/types/records';
+
+import {
+  deletePlaceRow,
+  findPlaceIdByExternalId,
+  findPlacesByName,
+  readPlaceFileNames,
+  readPlaceSummary,
+} from '../repository/place-repository';
+import { couldShareLocation } from '../utils/duplicate-places';
+
+export type NewPlaceFields = Partial<PlaceFields> & Pick<PlaceFields, 'name' | 'status'>;
+
+export interface CreatedPlace {
+  placeId: string;
+  /** True when `externalId` was stored already, in which case `placeId` is that place. */
+  wasStored: boolean;
+}
+
+export function createPlace(
+  { database, createId, getNow }: ServiceContext,
+  fields: NewPlaceFields,
+): Promise<CreatedPlace> {
+  return database.runTransaction(async (transaction) => {
+    const storedId =
+      fields.externalId && (await findPlaceIdByExternalId(transaction, fields.externalId));
+    if (storedId) return { placeId: storedId, wasStored: true };
+
+    const now = getNow().toISOString();
+    const place = placeSchema.parse({ ...fields, id: createId(), createdAt: now, updatedAt: now });
+    await writeRecords(transaction, { places: [place] });
+    return { placeId: place.id, wasStored: false };
+  });
+}
+
+export function updatePlace(
+  { database, getNow }: ServiceContext,
+  placeId: string,
+  changes: Partial<PlaceFields>,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const storedPlace = await readPlaceSummary(transaction, placeId);
+    if (!storedPlace) throw new Error(`No place has id ${placeId}`);
+    const place = placeSchema.parse({
+      ...storedPlace,
+      ...changes,
+      updatedAt: getNow().toISOString(),
+    });
+    await writeRecords(transaction, { places: [place] });
+  });
+}
+
+/** Returns a stored place other than `excludedPlaceId` that `fields` probably duplicates. */
+export async function findDuplicatePlace(
+  { database }: ServiceContext,
+  fields: Pick<NewPlaceFields, 'name' | 'lat' | 'lng'>,
+  excludedPlaceId?: string,
+): Promise<Place | null> {
+  const sameNamePlaces = await findPlacesByName(database, fields.name);
+  return (
+    sameNamePlaces.find(
+      (place) => place.id !== excludedPlaceId && couldShareLocation(place, fields),
+    ) ?? null
+  );
+}
+
+export async function deletePlace(context: ServiceContext, placeId: string): Promise<void> {
+  const fileNames = await context.database.runTransaction(async (transaction) => {
+    const placeFileNames = await readPlaceFileNames(transaction, placeId);
+    await deletePlaceRow(transaction, placeId);
+    return placeFileNames;
+  });
+  await deleteUnreferencedPhotos(context, fileNames);
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { strings } from '@/constants/translations/en';
+
+export function DishHistoryScreen(): ReactElement {
+  return <ScreenHeader title={strings.menu.title} />;
+}

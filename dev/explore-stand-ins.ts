@@ -1,0 +1,5 @@
+import type { AppDependencies } from '@/adapters/app-dependencies';
+
+export function createExploreStandIns({ placeSearch }: AppDependencies): Partial<AppDependencies> {
+  return { placeSearch };
+}

@@ -1,0 +1,31 @@
+/* global jest */
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout engine, so FlashList would measure every view as empty.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// TanStack Query notifies components from a timer, outside the act() scope of any interaction.
+notifyManager.setNotifyFunction((notify) => void act(notify));

@@ -21,6 +21,7 @@ module.exports = {
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -45,6 +46,8 @@ module.exports = {
           'Dishmark uses your location to show places near you and to mark where a place is.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // expo-location links Core Motion, so App Store review requires this declaration.
+        motionUsagePermission: 'Dishmark never asks for or reads your motion activity.',
       },
     ],
     [
@@ -52,6 +55,7 @@ module.exports = {
       { androidGoogleMapsApiKey: googleMapsApiKey, iosGoogleMapsApiKey: googleMapsApiKey },
     ],
     '@react-native-community/datetimepicker',
+    './plugins/with-backup-exclusion',
   ],
   extra: { hasGoogleMapsApiKey: googleMapsApiKey !== undefined },
   experiments: { reactCompiler: true },

@@ -19,7 +19,11 @@ export const deviceLocation: DeviceLocation = {
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
   hasServicesEnabled: Location.hasServicesEnabledAsync,
   async readPosition() {
-    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const { coords } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Android would otherwise ask to turn on Google's network location, and fail if refused.
+      mayShowUserSettingsDialog: false,
+    });
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -1,1 +1,86 @@
-export const explore = { title: 'Explore' };
+export const explore = {
+  title: 'Explore',
+  subtitle: 'Somewhere good, close by',
+  nearYou: 'Near you',
+  formatNear: (label: string) => `Near ${label}`,
+  radius: 'Distance',
+  formatMetres: (metres: number) => `${metres} m`,
+  formatKilometres: (kilometres: number) => `${kilometres} km`,
+  anyCuisine: 'Any cuisine',
+  showMap: 'Show map',
+  hideMap: 'Hide map',
+  formatMarker: (name: string, isSaved: boolean) =>
+    `${isSaved ? 'Saved marker' : 'Marker'}: ${name}`,
+  findInMaps: 'Find restaurants in Maps',
+  mapsSearchTerm: 'restaurants',
+  location: {
+    use: 'Use my location',
+    refresh: 'Look near me',
+    locating: 'Finding where you are…',
+    undetermined: {
+      title: "See what's near you",
+      message:
+        'Dishmark checks where you are when you open Explore, to list places by distance. It never follows you in the background.',
+    },
+    denied: {
+      title: "Location isn't allowed",
+      message: 'Allow location to list the places around you.',
+    },
+    blocked: {
+      title: "Location isn't allowed",
+      message:
+        "Allow location for Dishmark in your phone's settings to list the places around you.",
+    },
+    servicesOff: {
+      title: 'Location is turned off',
+      message: "Turn on location in your phone's settings, then try again.",
+    },
+    timeout: {
+      title: "Couldn't find where you are",
+      message: 'That took too long. It often works better outdoors or near a window.',
+    },
+  },
+  town: {
+    open: 'Search a postcode or town',
+    title: 'Look somewhere else',
+    alternativeTitle: 'Or search by postcode or town',
+    label: 'Postcode or town',
+    submit: 'Search',
+    errors: {
+      blank: 'Enter a postcode or town.',
+      unknown: "Couldn't find that postcode or town. Check the spelling, or try one nearby.",
+      failed: "Couldn't look that up just now. Try again.",
+    },
+  },
+  search: {
+    loading: 'Looking for places nearby…',
+    failedTitle: "Couldn't load nearby places",
+    failedMessage: "The search didn't answer. Try again in a moment.",
+    offlineTitle: "You're offline",
+    offlineMessage: 'Search will be back when you reconnect. Your diary works as usual.',
+    offlineMapsMessage: 'Your diary works as usual. Maps may not load until you reconnect.',
+    formatEmptyTitle: (radius: string) => `Nothing within ${radius}`,
+    formatNoOthersTitle: (radius: string) => `Nothing new within ${radius}`,
+    formatNoSavedTitle: (radius: string) => `None of your places within ${radius}`,
+    emptyMessage: 'Try looking a little further, or somewhere else.',
+    noSavedMessage: 'Places in your diary appear here once they have a location.',
+    formatWiden: (radius: string) => `Widen to ${radius}`,
+    clearCuisine: 'Show all cuisines',
+  },
+  row: {
+    saved: 'Saved',
+    formatOwnRating: (rating: string) => `You rated it ${rating}`,
+    saveAsIdea: 'Save as idea',
+    open: 'Open',
+    openHint: 'Opens it in your diary',
+    editHint: 'Adds it to your diary with your own details',
+    formatAction: (action: string, name: string) => `${action}: ${name}`,
+    savedToast: 'Saved to your ideas',
+  },
+  duplicate: {
+    title: 'Already in your diary?',
+    formatMessage: (name: string) => `You already have a place called “${name}”.`,
+    open: 'Open existing place',
+    save: 'Save anyway',
+  },
+};

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** True while the screen has focus and the app is not in the background. */
+export function useIsActive(): boolean {
+  const isFocused = useIsFocused();
+  const [isInBackground, setIsInBackground] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setIsInBackground(appState === 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isFocused && !isInBackground;
+}

@@ -1,0 +1,61 @@
+import { strings } from '@/constants/translations/en';
+import { useFeedback } from '@/context/feedback';
+import { useDiaryWrite } from '@/hooks/useDiaryWrite';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { createPlace } from '@/modules/place-module/services/place-service';
+
+import { createIdeaFields, saveResult } from '../services/result-service';
+import type { NearbyRow } from '../utils/nearby-rows';
+import type { SearchResult } from '../utils/search-replies';
+
+export interface RowActions {
+  /** Opens the saved place, or else Place Editor with the result filled in. */
+  openRow(row: NearbyRow): void;
+  saveAsIdea(result: SearchResult): void;
+}
+
+export function useRowActions(): RowActions {
+  const navigation = useStackNavigation();
+  const { showDialog, showToast } = useFeedback();
+  const ideaWrite = useDiaryWrite();
+  const duplicateWrite = useDiaryWrite();
+  const { duplicate, row } = strings.explore;
+
+  const openPlace = (placeId: string): void => navigation.navigate('PlaceDetail', { placeId });
+  const confirmSave = (): void => showToast(row.savedToast);
+
+  async function resolveDuplicate(result: SearchResult, duplicateId: string): Promise<void> {
+    const choice = await showDialog({
+      title: duplicate.title,
+      message: duplicate.formatMessage(result.name),
+      actions: [
+        { value: 'open', label: duplicate.open },
+        { value: 'save', label: duplicate.save },
+      ],
+    });
+    if (choice === 'open') openPlace(duplicateId);
+    if (choice === 'save') {
+      await duplicateWrite.runWrite(
+        (runtime) => createPlace(runtime, createIdeaFields(result)),
+        confirmSave,
+      );
+    }
+  }
+
+  return {
+    openRow({ savedPlace, result }) {
+      if (savedPlace) openPlace(savedPlace.id);
+      else if (result) navigation.navigate('PlaceEditor', { prefill: createIdeaFields(result) });
+    },
+    saveAsIdea(result) {
+      void ideaWrite.runWrite(
+        (runtime) => saveResult(runtime, result),
+        ({ status, placeId }) => {
+          if (status === 'created') confirmSave();
+          else if (status === 'stored') openPlace(placeId);
+          else void resolveDuplicate(result, placeId);
+        },
+      );
+    },
+  };
+}

@@ -1,1 +1,23 @@
-export const visitExport = { title: 'Export visits' };
+export const visitExport = {
+  title: 'Export visits',
+  subtitle: 'As a spreadsheet file',
+  noVisits: 'No visits to export yet. Add a visit first.',
+  failure: "Couldn't export your visits. Check that your phone has free space, then try again.",
+  formatFileName: (date: string) => `dishmark-visits-${date}.csv`,
+  formatItemRating: (rating: number) => `${rating}/5`,
+  columns: {
+    date: 'Date',
+    time: 'Time',
+    place: 'Place',
+    cuisine: 'Cuisine',
+    area: 'Area',
+    address: 'Address',
+    currency: 'Currency',
+    bill: 'Bill',
+    tip: 'Tip',
+    total: 'Total',
+    partySize: 'Party size',
+    items: 'Dishes and drinks',
+    notes: 'Notes',
+  },
+};

@@ -1,8 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { strings } from '@/constants/translations/en';
+import { ImportDone } from '../components/ImportDone';
+import { ImportGuide } from '../components/ImportGuide';
+import { ImportReview } from '../components/ImportReview';
+import { usePlaceFile } from '../hooks/usePlaceFile';
+import type { ImportResult } from '../services/place-import-service';
 
 export function ImportPlacesScreen(): ReactElement {
-  return <ScreenHeader title={strings.placeImport.title} />;
+  const { preview, problem, isReading, chooseFile, closeFile } = usePlaceFile();
+  const [result, setResult] = useState<ImportResult | null>(null);
+
+  function startAgain(): void {
+    closeFile();
+    setResult(null);
+  }
+
+  if (result) return <ImportDone result={result} onImportAnother={startAgain} />;
+  if (preview) return <ImportReview preview={preview} onImported={setResult} onClose={closeFile} />;
+  return <ImportGuide problem={problem} isReading={isReading} onChooseFile={chooseFile} />;
 }

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+
+import { strings } from '@/constants/translations/en';
+import { useRuntime } from '@/context/runtime';
+
+import { previewImport, type ImportPreview } from '../services/place-import-service';
+import { PlaceFileError, type FileProblem } from '../utils/place-file-error';
+
+export interface PlaceFile {
+  preview: ImportPreview | null;
+  /** Why the last file was refused. */
+  problem: FileProblem | null;
+  isReading: boolean;
+  chooseFile(): Promise<void>;
+  closeFile(): void;
+}
+
+export function usePlaceFile(): PlaceFile {
+  const runtime = useRuntime();
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const [problem, setProblem] = useState<FileProblem | null>(null);
+  const [isReading, setIsReading] = useState(false);
+  const isLockedRef = useRef(false);
+
+  async function readChosenFile(): Promise<void> {
+    const document = await runtime.pickDocument();
+    if (!document) return;
+    setProblem(null);
+    setPreview(await previewImport(runtime, document));
+  }
+
+  return {
+    preview,
+    problem,
+    isReading,
+    async chooseFile() {
+      // The system picker rejects a second call while it is open.
+      if (isLockedRef.current) return;
+      isLockedRef.current = true;
+      setIsReading(true);
+      await readChosenFile().catch((error: unknown) =>
+        setProblem(
+          error instanceof PlaceFileError ? error.problem : strings.placeImport.errors.unreadable,
+        ),
+      );
+      isLockedRef.current = false;
+      setIsReading(false);
+    },
+    closeFile: () => setPreview(null),
+  };
+}

@@ -1,0 +1,18 @@
+export const MAX_FILE_SIZE_MB = 10;
+export const MAX_ROW_COUNT = 20_000;
+
+export interface FileProblem {
+  title: string;
+  message: string;
+}
+
+/** Refuses a whole file. `problem` tells the user the cause and the remedy. */
+export class PlaceFileError extends Error {
+  readonly problem: FileProblem;
+
+  constructor(problem: FileProblem) {
+    super(`${problem.title}. ${problem.message}`);
+    this.name = 'PlaceFileError';
+    this.problem = problem;
+  }
+}

@@ -13,6 +13,7 @@ interface SearchInputProps {
   label: string;
   value: string;
   isInHeader?: boolean;
+  autoFocus?: boolean;
   onChangeText(text: string): void;
   onSubmit?: () => void;
 }
@@ -23,6 +24,7 @@ export function SearchInput({
   label,
   value,
   isInHeader,
+  autoFocus,
   onChangeText,
   onSubmit,
 }: SearchInputProps): ReactElement {
@@ -45,6 +47,7 @@ export function SearchInput({
         value={value}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         onChangeText={onChangeText}

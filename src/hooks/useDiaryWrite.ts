@@ -10,12 +10,14 @@ import { DIARY_QUERY_KEY } from './useDiaryQuery';
 export interface DiaryWrite {
   isWriting: boolean;
   /**
-   * Runs `write`, calls `onSuccess` and refreshes every read; a failure shows a toast instead.
+   * Runs `write`, calls `onSuccess` and refreshes every read; a failure calls `onFailure`,
+   * which shows a toast by default. A sheet or dialog needs its own, as it covers the toast.
    * A call during another write is ignored, so a double tap writes once.
    */
   runWrite<Result>(
     write: (runtime: Runtime) => Promise<Result>,
     onSuccess?: (result: Result) => void,
+    onFailure?: (message: string) => void,
   ): Promise<void>;
 }
 
@@ -37,13 +39,13 @@ export function useDiaryWrite(): DiaryWrite {
 
   return {
     isWriting,
-    async runWrite(write, onSuccess) {
+    async runWrite(write, onSuccess, onFailure = showToast) {
       if (isLockedRef.current) return;
       isLockedRef.current = true;
       setIsWriting(true);
       const [outcome] = await Promise.allSettled([write(runtime)]);
       if (outcome.status === 'fulfilled') onSuccess?.(outcome.value);
-      else showToast(strings.common.errors.write);
+      else onFailure(strings.common.errors.write);
       await refreshDiary();
       isLockedRef.current = false;
       setIsWriting(false);

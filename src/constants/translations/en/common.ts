@@ -16,6 +16,7 @@ export const common = {
   openSettings: 'Open settings',
   directions: 'Directions',
   website: 'Website',
+  formatLabelledValue: (label: string, value: string) => `${label}, ${value}`,
   noValue: '—',
   tabs: {
     Places: 'Places',
@@ -51,6 +52,10 @@ export const common = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
+  removed: {
+ title: 'No longer in your diary',
+ message: 'It has been deleted or renamed.',
+ },
   errors: {
     readTitle: "Couldn't read your diary",
     readMessage: 'Nothing has been changed. Try again.',

@@ -1,4 +1,5 @@
 import type { FileDirectory } from '@/adapters/file-store';
+import type { SqlExecutor } from '@/adapters/sql-connection';
 import type { ServiceContext } from '@/context/runtime';
 
 import { filterUnreferencedFileNames } from '../repository/photo-repository';
@@ -42,4 +43,9 @@ async function deleteOlderFiles(
     if (info && info.modifiedAtMs + TIMESTAMP_RESOLUTION_MS < cutoff.getTime())
       await directory.deleteFile(fileName);
   }
+}
+
+/** Commits `operation`, which returns the files whose rows it deleted, then deletes those files. */
+export async function commitAndDeletePhotos(context: ServiceContext, operation: (transaction: SqlExecutor) => Promise<string[]>): Promise<void> {
+  await deleteUnreferencedPhotos(context, await context.database.runTransaction(operation));
 }

@@ -1,0 +1,40 @@
+import type { SqlExecutor } from '@/adapters/sql-connection';
+import { queryPage } from '@/database/paging';
+import { LATEST_VISIT_FIRST, VISIT_PHOTO_ORDER } from '@/database/summary-repository';
+import { RATING_CATEGORIES, type RatingCategory, type Visit } from '@/types/records';
+import type { LocalTime } from '@/utils/dates';
+
+export interface VisitListEntry extends Pick<Visit, 'id' | RatingCategory | 'billMinor' | 'tipMinor' | 'currency' | 'partySize'> {
+  localTime: LocalTime;
+  /** The item names, joined by commas. */
+  itemNames: string | null;
+  coverFileName: string | null;
+}
+
+export interface VisitNote {
+  id: string;
+  localTime: LocalTime;
+  notes: string;
+}
+
+export function readVisitPage(executor: SqlExecutor, placeId: string, offset: number): Promise<VisitListEntry[]> {
+  return queryPage(
+    executor,
+    `SELECT id, localTime, ${RATING_CATEGORIES.join()}, billMinor, tipMinor, currency, partySize,
+       (SELECT group_concat(name, ', ' ORDER BY sortIndex) FROM items WHERE visitId = visits.id) AS itemNames,
+       (SELECT fileName FROM photos WHERE visitId = visits.id ORDER BY ${VISIT_PHOTO_ORDER} LIMIT 1) AS coverFileName
+     FROM visits WHERE placeId = ? ORDER BY ${LATEST_VISIT_FIRST}`,
+    [placeId],
+    offset,
+  );
+}
+
+export function readVisitNotePage(executor: SqlExecutor, placeId: string, offset: number): Promise<VisitNote[]> {
+  return queryPage(
+    executor,
+    `SELECT id, localTime, notes FROM visits WHERE placeId = ? AND notes IS NOT NULL
+     ORDER BY ${LATEST_VISIT_FIRST}`,
+    [placeId],
+    offset,
+  );
+}

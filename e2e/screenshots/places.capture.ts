@@ -1,5 +1,77 @@
-import { defineScenario } from './scenario';
+import { enterText, pressButton, pressTab } from '../support/preview';
+import { defineScenario, scrollDown } from './scenario';
 
-defineScenario('places', { diary: 'demo' }, async (_page, capture) => {
+defineScenario('first use', {}, async (page, capture) => {
+  await capture('places-empty');
+  await pressTab(page, 'Ideas');
+  await capture('ideas-empty');
+  await pressButton(page, 'Add idea');
+  await capture('place-editor');
+  await enterText(page, 'Latitude', '95');
+  await enterText(page, 'Website', 'ftp://example.com');
+  await pressButton(page, 'Save place');
+  await scrollDown(page);
+  await capture('place-editor-errors');
+  await pressButton(page, 'Close');
+  await capture('place-editor-discard');
+  await pressButton(page, 'Keep editing');
+  await enterText(page, 'Website', '');
+  await enterText(page, 'Map link', 'https://maps.apple.com/?ll=51.5055,-0.091&q=Bar+Almendra');
+  await capture('place-editor-map-link');
+  await pressButton(page, 'Save place');
+  await capture('place-no-visits');
+  await pressTab(page, 'Menu Memory');
+  await scrollDown(page);
+  await capture('place-no-dishes');
+  await pressTab(page, 'Notes');
+  await scrollDown(page);
+  await capture('place-no-notes');
+});
+
+defineScenario('place list', { diary: 'demo' }, async (page, capture) => {
   await capture('places');
+  await enterText(page, 'Search places, dishes and notes', 'ramen');
+  await capture('places-search');
+  await enterText(page, 'Search places, dishes and notes', 'haggis');
+  await capture('places-no-match');
+  await pressButton(page, 'Clear search and filters');
+  await pressButton(page, 'Cuisine, Any cuisine');
+  await capture('places-cuisine');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Sort by, Last visit');
+  await capture('places-sort');
+  await pressButton(page, 'Close');
+  await pressTab(page, 'Ideas');
+  await capture('ideas');
+  await pressButton(page, 'Add idea');
+  await enterText(page, 'Name', 'Kaze');
+  await pressButton(page, 'Save place');
+  await capture('place-editor-duplicate');
+});
+
+defineScenario('place detail', { diary: 'demo' }, async (page, capture) => {
+  await pressButton(page, /^Harbour Noodle Bar/);
+  await capture('place-menu');
+  await pressButton(page, 'Delete place');
+  await capture('place-delete');
+  await pressButton(page, 'Cancel');
+  await pressTab(page, 'Visits');
+  await capture('place-visits');
+  await pressTab(page, 'Notes');
+  await capture('place-notes');
+  await pressTab(page, 'Menu Memory');
+  await pressButton(page, 'Select dishes');
+  await page.getByRole('checkbox', { name: /^Pad Thai/ }).click();
+  await scrollDown(page, 300);
+  await capture('place-menu-select');
+  await pressButton(page, 'Select dishes');
+  await pressButton(page, 'Search this menu');
+  await enterText(page, 'Search this menu', 'pad');
+  await capture('place-menu-search');
+  await pressButton(page, /^Pad Thai/);
+  await capture('dish-history');
+  await pressButton(page, 'Rename');
+  await enterText(page, 'New name', 'Miso ramen');
+  await pressButton(page, 'Save');
+  await capture('dish-merge');
 });

@@ -10,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
+  /** Empty for a chip that shows only its icon, which then needs `accessibilityLabel`. */
   label: string;
   /** Replaces `label` for screen readers when the label alone is ambiguous. */
   accessibilityLabel?: string;
@@ -49,9 +50,11 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <AppText variant="label" color={foreground} numberOfLines={1}>
-          {label}
-        </AppText>
+        {label !== '' && (
+          <AppText variant="label" color={foreground} numberOfLines={1}>
+            {label}
+          </AppText>
+        )}
         {hasMenu && <Icon name="arrow-drop-down" size={16} color={foreground} />}
       </View>
     </Touchable>

@@ -20,7 +20,15 @@ export function FigureRow({ figures, style }: FigureRowProps): ReactElement {
   return (
     <Card style={[styles.card, style]}>
       {figures.map(({ label, value }, index) => (
-        <View key={label} accessible aria-label={strings.common.formatLabelledValue(label, value)} style={[styles.figure, index === 0 && [styles.firstFigure, { borderColor: palette.border }]]}>
+        <View
+          key={label}
+          accessible
+          aria-label={strings.common.formatLabelledValue(label, value)}
+          style={[
+            styles.figure,
+            index === 0 && [styles.firstFigure, { borderColor: palette.border }],
+          ]}
+        >
           <AppText variant={index === 0 ? 'amount' : 'title'}>{value}</AppText>
           <AppText variant="caption" color="mutedText">
             {label}
@@ -32,7 +40,16 @@ export function FigureRow({ figures, style }: FigureRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 0, rowGap: SPACE.sm, padding: 0, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: 0,
+    rowGap: SPACE.sm,
+    padding: 0,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
+  },
   figure: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACE.xs },
   firstFigure: { borderRightWidth: 1 },
 });

@@ -7,7 +7,7 @@ import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface PagedListProps<Row> extends Omit<VirtualListProps<Row>, 'data'> {
   query: PagedRows<Row>;
-  emptyContent: ReactElement;
+  emptyContent: ReactElement | null;
 }
 
 /** Shows the rows of `query`, loads more near the end, and covers its loading and error states. */

@@ -19,7 +19,11 @@ export function RecordStatusScreen({ title, query }: RecordStatusScreenProps): R
   const navigation = useStackNavigation();
   return (
     <ScreenFrame isScrollable header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
-      {query.data === null ? <StatusMessage icon="search-off" {...strings.common.removed} /> : <ReadStatus query={query} />}
+      {query.data === null ? (
+        <StatusMessage icon="search-off" {...strings.common.removed} />
+      ) : (
+        <ReadStatus query={query} />
+      )}
     </ScreenFrame>
   );
 }

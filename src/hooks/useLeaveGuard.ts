@@ -7,7 +7,10 @@ import { useStackNavigation } from './useStackNavigation';
  * While `hasUnsavedChanges`, every way of leaving the screen waits for `confirmLeave`.
  * Returns the function that turns the guard off and then calls `navigate`, for use after a save.
  */
-export function useLeaveGuard(hasUnsavedChanges: boolean, confirmLeave: () => Promise<boolean>): (navigate: () => void) => void {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  confirmLeave: () => Promise<boolean>,
+): (navigate: () => void) => void {
   const navigation = useStackNavigation();
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
 

@@ -30,7 +30,11 @@ export function RootNavigator(): ReactElement {
     >
       <RootStack.Navigator screenOptions={{ headerShown: false, animation }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
-        <RootStack.Screen name="PlaceDetail" component={PlaceDetailScreen} getId={({ params }) => params.placeId} />
+        <RootStack.Screen
+          name="PlaceDetail"
+          component={PlaceDetailScreen}
+          getId={({ params }) => params.placeId}
+        />
         <RootStack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
         <RootStack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <RootStack.Screen name="VisitEditor" component={VisitEditorScreen} />

@@ -53,9 +53,9 @@ export const common = {
     keepEditing: 'Keep editing',
   },
   removed: {
- title: 'No longer in your diary',
- message: 'It has been deleted or renamed.',
- },
+    title: 'No longer in your diary',
+    message: 'It has been deleted or renamed.',
+  },
   errors: {
     readTitle: "Couldn't read your diary",
     readMessage: 'Nothing has been changed. Try again.',

@@ -3,7 +3,8 @@ import { formatCount } from '../plural';
 export const menu = {
   title: 'Menu Memory',
   emptyTitle: 'Nothing to remember yet',
-  emptyMessage: 'Add dishes to a visit, and they gather here: what to order again and what to avoid.',
+  emptyMessage:
+    'Add dishes to a visit, and they gather here: what to order again and what to avoid.',
   formatOrderCount: (count: number) => (count === 1 ? 'Once' : formatCount(count, 'time')),
   formatAverage: (average: string) => `avg ${average}`,
   formatLatestRating: (rating: number) => `latest rating ${rating}`,
@@ -14,7 +15,8 @@ export const menu = {
   noMatchMessage: 'Try fewer letters or another spelling.',
   select: 'Select',
   selectLabel: 'Select dishes',
-  formatStartVisit: (count: number) => (count === 0 ? 'Select dishes to order' : `Start visit with ${count}`),
+  formatStartVisit: (count: number) =>
+    count === 0 ? 'Select dishes to order' : `Start visit with ${count}`,
   share: 'Share',
   shareLabel: 'Share what to order',
   shareFailure: "Couldn't open the share sheet. Try again.",
@@ -33,7 +35,8 @@ export const menu = {
     renameHelp: 'The new name applies to every visit at this place.',
     name: 'New name',
     formatMergeTitle: (name: string) => `Merge with ${name}?`,
-    mergeMessage: "This place already has a dish of that name. The two will become one, which can't be undone.",
+    mergeMessage:
+      "This place already has a dish of that name. The two will become one, which can't be undone.",
     merge: 'Merge',
   },
 };

@@ -20,11 +20,13 @@ export const photo = {
   denied: {
     camera: {
       title: 'Camera access is off',
-      message: 'Dishmark needs the camera to photograph your meal. Allow it in settings, or choose a photo from your library.',
+      message:
+        'Dishmark needs the camera to photograph your meal. Allow it in settings, or choose a photo from your library.',
     },
     library: {
       title: 'Photo access is off',
-      message: 'Dishmark needs access to copy the photos you choose into your diary. Allow it in settings.',
+      message:
+        'Dishmark needs access to copy the photos you choose into your diary. Allow it in settings.',
     },
   },
 };

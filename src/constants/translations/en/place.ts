@@ -1,1 +1,125 @@
-export const place = { title: 'Places' };
+import { formatCount } from '../plural';
+
+export const place = {
+  title: 'Places',
+  subtitle: 'Your private food diary',
+  formatCounts: (visitedCount: number, ideaCount: number) =>
+    `${visitedCount} visited · ${ideaCount} to try`,
+  add: 'Add place',
+  exploreNearby: 'Explore nearby',
+  search: 'Search places, dishes and notes',
+  formatSavedOn: (day: string) => `Saved ${day}`,
+  filters: {
+    statuses: { all: 'All', visited: 'Visited', idea: 'Ideas' },
+    cuisine: 'Cuisine',
+    anyCuisine: 'Any cuisine',
+    sort: 'Sort by',
+    sorts: { lastVisit: 'Last visit', rating: 'Rating', name: 'Name' },
+  },
+  matchFields: { dish: 'Dish', cuisine: 'Cuisine', area: 'Area', address: 'Address', note: 'Note' },
+  formatMatch: (field: string, excerpt: string) => `${field}: ${excerpt}`,
+  empty: {
+    title: 'No places yet',
+    message:
+      "Add somewhere you've eaten or want to try. Next time, you'll know just what to order.",
+    privacy: 'No account. Everything stays on this phone.',
+  },
+  noMatch: {
+    title: 'Nothing matches',
+    message: 'Try another word, or clear the search and filters.',
+    clear: 'Clear search and filters',
+  },
+  ideas: {
+    title: 'Ideas',
+    subtitle: 'Places you want to try',
+    formatSubtitle: (count: number) => `${formatCount(count, 'place')} to try`,
+    add: 'Add idea',
+    search: 'Search your ideas',
+    emptyTitle: 'No ideas yet',
+    emptyMessage:
+      'Keep the places you hear about here. An idea becomes Visited when you log a meal there.',
+    import: 'Import saved places',
+  },
+  detail: {
+    title: 'Place',
+    edit: 'Edit place',
+    delete: 'Delete place',
+    overall: 'Overall',
+    call: 'Call',
+    tabsLabel: 'Place sections',
+    tabs: { visits: 'Visits', menu: 'Menu Memory', notes: 'Notes' },
+    addVisit: 'Add visit',
+    repeatVisit: 'Same as last time',
+    placeNotes: 'About this place',
+    addNotes: 'Add a note',
+    noVisitsTitle: 'No visits yet',
+    noVisitsMessage: 'Been here? Add a visit to remember what you had.',
+    noNotesTitle: 'No notes yet',
+    noNotesMessage: 'Notes about this place, and from each visit, appear here.',
+    formatDeleteTitle: (name: string) => `Delete ${name}?`,
+    formatDeleteMessage: (visitCount: number, photoCount: number) => {
+      const parts = [
+        visitCount > 0 && formatCount(visitCount, 'visit'),
+        photoCount > 0 && formatCount(photoCount, 'photo'),
+      ].filter(Boolean);
+      return `${parts.length > 0 ? `This also deletes ${parts.join(' and ')}. ` : ''}It can't be undone.`;
+    },
+    deleted: 'Place deleted',
+  },
+  editor: {
+    newTitle: 'New place',
+    editTitle: 'Edit place',
+    save: 'Save place',
+    name: 'Name',
+    cuisine: 'Cuisine',
+    commonCuisines: [
+      'Italian',
+      'Japanese',
+      'Indian',
+      'Chinese',
+      'Thai',
+      'Pizza',
+      'Café',
+      'French',
+      'Mexican',
+      'Korean',
+      'Vietnamese',
+      'Burgers',
+      'Bakery',
+      'Pub',
+    ],
+    formatUseCuisine: (cuisine: string) => `Use ${cuisine}`,
+    status: 'Status',
+    location: 'Where it is',
+    mapLink: 'Map link',
+    mapLinkPlaceholder: 'Paste a Google or Apple Maps link',
+    mapLinkFilled: 'Filled in from the link.',
+    mapLinkEmpty:
+      "This link doesn't say which place it is. It's kept for Directions; add the name yourself.",
+    area: 'Area',
+    areaPlaceholder: 'Neighbourhood or town',
+    address: 'Address',
+    latitude: 'Latitude',
+    longitude: 'Longitude',
+    useCurrentLocation: 'Use my current location',
+    locationDenied: {
+      title: 'Location access is off',
+      message:
+        'Dishmark uses your location once, to mark where this place is. Allow it in settings, or type the address.',
+    },
+    locationErrors: {
+      servicesOff: 'Location is turned off on this phone. Turn it on and try again.',
+      timeout: "Couldn't find your location. Try again.",
+    },
+    more: 'Contact and notes',
+    website: 'Website',
+    phone: 'Phone',
+    notes: 'Notes',
+    duplicate: {
+      title: 'You may have this place already',
+      formatMessage: (description: string) => `${description} is in your diary.`,
+      open: 'Open existing place',
+      saveAnyway: 'Save anyway',
+    },
+  },
+};

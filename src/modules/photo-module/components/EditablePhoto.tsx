@@ -22,7 +22,11 @@ interface AddPhotoTileProps {
 
 const TILE_SIZE = 72;
 
-export function EditablePhoto({ fileName, removeLabel, onRemove }: EditablePhotoProps): ReactElement {
+export function EditablePhoto({
+  fileName,
+  removeLabel,
+  onRemove,
+}: EditablePhotoProps): ReactElement {
   const palette = usePalette();
   return (
     <View>
@@ -39,14 +43,36 @@ export function EditablePhoto({ fileName, removeLabel, onRemove }: EditablePhoto
 export function AddPhotoTile({ label, isBusy, onPress }: AddPhotoTileProps): ReactElement {
   const palette = usePalette();
   return (
-    <Touchable label={label} aria-busy={isBusy} disabled={isBusy} onPress={onPress} style={[styles.addTile, { backgroundColor: palette.linkTint }]}>
-      {isBusy ? <ActivityIndicator aria-hidden color={palette.link} /> : <Icon name="add-a-photo" size={28} color="link" />}
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={onPress}
+      style={[styles.addTile, { backgroundColor: palette.linkTint }]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={palette.link} />
+      ) : (
+        <Icon name="add-a-photo" size={28} color="link" />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  removeTarget: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: SPACE.xs },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    padding: SPACE.xs,
+  },
   removeIcon: { padding: SPACE.xs, borderRadius: RADIUS.pill },
-  addTile: { width: TILE_SIZE, height: TILE_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },
+  addTile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+  },
 });

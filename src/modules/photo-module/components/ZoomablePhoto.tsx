@@ -24,7 +24,14 @@ interface ZoomablePhotoProps {
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 5;
 
-export function ZoomablePhoto({ fileName, label, width, height, isZoomed, onZoomChange }: ZoomablePhotoProps): ReactElement {
+export function ZoomablePhoto({
+  fileName,
+  label,
+  width,
+  height,
+  isZoomed,
+  onZoomChange,
+}: ZoomablePhotoProps): ReactElement {
   const { files } = useRuntime();
   const [isMissing, setIsMissing] = useState(false);
   const scale = useSharedValue(1);
@@ -32,7 +39,9 @@ export function ZoomablePhoto({ fileName, label, width, height, isZoomed, onZoom
   const offsetY = useSharedValue(0);
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => scale.set(Math.min(Math.max(scale.get() * scaleChange, 1), MAX_SCALE)))
+    .onChange(({ scaleChange }) =>
+      scale.set(Math.min(Math.max(scale.get() * scaleChange, 1), MAX_SCALE)),
+    )
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
   const pan = Gesture.Pan()
     .enabled(isZoomed)
@@ -72,7 +81,14 @@ export function ZoomablePhoto({ fileName, label, width, height, isZoomed, onZoom
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View accessible role="img" aria-label={label} style={[styles.page, { width, height }]}>
         <Animated.View style={[styles.fill, zoomStyle]}>
-          <Image source={{ uri: files.photos.getUri(fileName) }} contentFit="contain" cachePolicy="memory" allowDownscaling={false} onError={() => setIsMissing(true)} style={styles.fill} />
+          <Image
+            source={{ uri: files.photos.getUri(fileName) }}
+            contentFit="contain"
+            cachePolicy="memory"
+            allowDownscaling={false}
+            onError={() => setIsMissing(true)}
+            style={styles.fill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

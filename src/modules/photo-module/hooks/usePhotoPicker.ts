@@ -25,7 +25,9 @@ export function usePhotoPicker(): (maxCount: number) => Promise<PickedImage[]> {
     });
     if (!source) return [];
 
-    const result = await (source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(maxCount)).catch(() => {
+    const result = await (
+      source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(maxCount)
+    ).catch(() => {
       showToast(text.pickerFailure);
       return [];
     });

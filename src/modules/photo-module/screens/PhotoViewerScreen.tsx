@@ -14,7 +14,10 @@ import { ZoomablePhoto } from '../components/ZoomablePhoto';
 
 const text = strings.photo;
 
-export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'PhotoViewer'>): ReactElement {
+export function PhotoViewerScreen({
+  route,
+  navigation,
+}: StackScreenProps<'PhotoViewer'>): ReactElement {
   const { fileNames, initialIndex } = route.params;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -43,19 +46,45 @@ export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'Photo
         initialScrollIndex={initialIndex}
         keyExtractor={(fileName) => fileName}
         getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
-        onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
+        onScroll={({ nativeEvent }) =>
+          setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
         renderItem={({ item, index }) => (
-          <ZoomablePhoto fileName={item} label={text.formatPosition(index + 1, fileNames.length)} width={width} height={height} isZoomed={isZoomed} onZoomChange={setIsZoomed} />
+          <ZoomablePhoto
+            fileName={item}
+            label={text.formatPosition(index + 1, fileNames.length)}
+            width={width}
+            height={height}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+          />
         )}
       />
       <Stack isRow style={[styles.bar, { top: insets.top + SPACE.sm }]}>
-        <IconButton variant="overPhoto" icon="close" label={strings.common.close} onPress={navigation.goBack} />
+        <IconButton
+          variant="overPhoto"
+          icon="close"
+          label={strings.common.close}
+          onPress={navigation.goBack}
+        />
       </Stack>
       {fileNames.length > 1 && !isZoomed && (
         <Stack isRow isSpread style={[styles.bar, { bottom: insets.bottom + SPACE.lg }]}>
-          <IconButton variant="overPhoto" icon="chevron-left" label={text.previous} isDisabled={currentIndex <= 0} onPress={() => showPhoto(currentIndex - 1)} />
+          <IconButton
+            variant="overPhoto"
+            icon="chevron-left"
+            label={text.previous}
+            isDisabled={currentIndex <= 0}
+            onPress={() => showPhoto(currentIndex - 1)}
+          />
           <Badge tone="gold" label={text.formatPosition(currentIndex + 1, fileNames.length)} />
-          <IconButton variant="overPhoto" icon="chevron-right" label={text.next} isDisabled={currentIndex >= fileNames.length - 1} onPress={() => showPhoto(currentIndex + 1)} />
+          <IconButton
+            variant="overPhoto"
+            icon="chevron-right"
+            label={text.next}
+            isDisabled={currentIndex >= fileNames.length - 1}
+            onPress={() => showPhoto(currentIndex + 1)}
+          />
         </Stack>
       )}
     </View>

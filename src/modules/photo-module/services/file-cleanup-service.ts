@@ -46,6 +46,9 @@ async function deleteOlderFiles(
 }
 
 /** Commits `operation`, which returns the files whose rows it deleted, then deletes those files. */
-export async function commitAndDeletePhotos(context: ServiceContext, operation: (transaction: SqlExecutor) => Promise<string[]>): Promise<void> {
+export async function commitAndDeletePhotos(
+  context: ServiceContext,
+  operation: (transaction: SqlExecutor) => Promise<string[]>,
+): Promise<void> {
   await deleteUnreferencedPhotos(context, await context.database.runTransaction(operation));
 }

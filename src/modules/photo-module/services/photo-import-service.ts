@@ -10,7 +10,11 @@ export type PhotoImportContext = ServiceContext & Pick<Runtime, 'encodeJpeg'>;
  * Stores each of `images` as a JPEG in the photo directory, and skips one that fails.
  * They are processed one at a time, so that only one is ever decoded in memory.
  */
-export async function importPhotos(context: PhotoImportContext, images: PickedImage[], onImported: (photo: PhotoFile) => void): Promise<{ failureCount: number }> {
+export async function importPhotos(
+  context: PhotoImportContext,
+  images: PickedImage[],
+  onImported: (photo: PhotoFile) => void,
+): Promise<{ failureCount: number }> {
   let failureCount = 0;
   for (const image of images) {
     const [outcome] = await Promise.allSettled([importPhoto(context, image)]);
@@ -20,7 +24,10 @@ export async function importPhotos(context: PhotoImportContext, images: PickedIm
   return { failureCount };
 }
 
-async function importPhoto({ files, encodeJpeg, computeSha256, createId, getNow }: PhotoImportContext, image: PickedImage): Promise<PhotoFile> {
+async function importPhoto(
+  { files, encodeJpeg, computeSha256, createId, getNow }: PhotoImportContext,
+  image: PickedImage,
+): Promise<PhotoFile> {
   const cachedUris = [image.uri];
   try {
     const { uri, width, height } = await encodeJpeg(image.uri);

@@ -56,3 +56,11 @@ export async function readPlaceFileNames(
 export function deletePlaceRow(executor: SqlExecutor, placeId: string): Promise<void> {
   return executor.run('DELETE FROM places WHERE id = ?', [placeId]);
 }
+
+export async function countPlacePhotos(executor: SqlExecutor, placeId: string): Promise<number> {
+  const [row] = await executor.query<{ photoCount: number }>(
+    'SELECT count(*) AS photoCount FROM visits JOIN photos ON photos.visitId = visits.id WHERE placeId = ?',
+    [placeId],
+  );
+  return row?.photoCount ?? 0;
+}

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '@/context/runtime';
 import { writeRecords } from '@/database/record-repository';
-import { deleteUnreferencedPhotos } from '@/modules/photo-module/services/file-cleanup-service';
+import { commitAndDeletePhotos } from '@/modules/photo-module/services/file-cleanup-service';
 import { placeSchema, type Place, type PlaceFields } from '@/types/records';
 
 import {
@@ -56,9 +56,13 @@ export function updatePlace(
 /** Returns a stored place other than `excludedPlaceId` that `fields` probably duplicates. */
 export async function findDuplicatePlace(
   { database }: ServiceContext,
-  fields: Pick<NewPlaceFields, 'name' | 'lat' | 'lng'>,
+  fields: Pick<NewPlaceFields, 'name' | 'lat' | 'lng' | 'externalId'>,
   excludedPlaceId?: string,
 ): Promise<Place | null> {
+  const storedId =
+    fields.externalId && (await findPlaceIdByExternalId(database, fields.externalId));
+  if (storedId && storedId !== excludedPlaceId) return readPlaceSummary(database, storedId);
+
   const sameNamePlaces = await findPlacesByName(database, fields.name);
   return (
     sameNamePlaces.find(
@@ -67,11 +71,10 @@ export async function findDuplicatePlace(
   );
 }
 
-export async function deletePlace(context: ServiceContext, placeId: string): Promise<void> {
-  const fileNames = await context.database.runTransaction(async (transaction) => {
-    const placeFileNames = await readPlaceFileNames(transaction, placeId);
+export function deletePlace(context: ServiceContext, placeId: string): Promise<void> {
+  return commitAndDeletePhotos(context, async (transaction) => {
+    const fileNames = await readPlaceFileNames(transaction, placeId);
     await deletePlaceRow(transaction, placeId);
-    return placeFileNames;
+    return fileNames;
   });
-  await deleteUnreferencedPhotos(context, fileNames);
 }

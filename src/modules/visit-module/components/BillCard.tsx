@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -27,8 +26,20 @@ export function BillCard(): ReactElement {
   return (
     <Card>
       <View style={styles.billRow}>
-        <FormTextField<VisitFormValues> isAmount name="billText" label={strings.visit.bill.bill} inputMode="decimal" placeholder={formatPlainAmount(0, currency)} style={styles.bill} />
-        <Touchable label={strings.common.formatLabelledValue(strings.common.currency.title, currency)} onPress={() => setIsCurrencySheetOpen(true)} style={[styles.currency, { backgroundColor: palette.background }]}>
+        <FormTextField<VisitFormValues>
+          isAmount
+          name="billText"
+          dependentName="tipText"
+          label={strings.visit.bill.bill}
+          inputMode="decimal"
+          placeholder={formatPlainAmount(0, currency)}
+          style={styles.bill}
+        />
+        <Touchable
+          label={strings.common.formatLabelledValue(strings.common.currency.title, currency)}
+          onPress={() => setIsCurrencySheetOpen(true)}
+          style={[styles.currency, { backgroundColor: palette.background }]}
+        >
           <AppText variant="bodyStrong">{currency}</AppText>
           <Icon name="arrow-drop-down" />
         </Touchable>
@@ -36,25 +47,25 @@ export function BillCard(): ReactElement {
       <ItemSumButton />
       <TipInput />
       <BillTotals />
-      <AmountRevalidator />
-      <CurrencySheet isVisible={isCurrencySheetOpen} selectedCurrency={currency} onSelect={setCurrency} onClose={() => setIsCurrencySheetOpen(false)} />
+      <CurrencySheet
+        isVisible={isCurrencySheetOpen}
+        selectedCurrency={currency}
+        onSelect={setCurrency}
+        onClose={() => setIsCurrencySheetOpen(false)}
+      />
     </Card>
   );
-}
-
-/** After a failed save, a new bill or currency can correct the error of another amount. */
-function AmountRevalidator(): null {
-  const { control, trigger } = useFormContext<VisitFormValues>();
-  const { isSubmitted } = useFormState({ control });
-  const [billText, currency] = useWatch({ control, name: ['billText', 'currency'] });
-  useEffect(() => {
-    if (isSubmitted) void trigger(['billText', 'tipText']);
-  }, [billText, currency, isSubmitted, trigger]);
-  return null;
 }
 
 const styles = StyleSheet.create({
   billRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   bill: { flex: 1 },
-  currency: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.md, paddingRight: SPACE.sm, borderRadius: RADIUS.input },
+  currency: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.input,
+  },
 });

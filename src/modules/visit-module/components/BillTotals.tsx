@@ -19,7 +19,10 @@ const WATCHED_FIELDS = ['billText', 'tipMode', 'tipText', 'currency', 'partySize
 export function BillTotals(): ReactElement | null {
   const { locale } = useRuntime();
   const { formatMoney } = useFormatters();
-  const [billText, tipMode, tipText, currency, partySize] = useWatch<VisitFormValues, typeof WATCHED_FIELDS>({ name: WATCHED_FIELDS });
+  const [billText, tipMode, tipText, currency, partySize] = useWatch<
+    VisitFormValues,
+    typeof WATCHED_FIELDS
+  >({ name: WATCHED_FIELDS });
 
   const bill = parseAmountField(billText, currency, locale.languageTag);
   const tip = parseTipField({ billText, tipMode, tipText, currency }, locale.languageTag);

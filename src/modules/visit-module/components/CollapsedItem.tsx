@@ -43,7 +43,11 @@ export function CollapsedItem({ index, dishes, onPress }: CollapsedItemProps): R
   return (
     <Touchable label={text.formatEdit(describeItem(summary))} onPress={onPress}>
       <Stack isRow gap="md">
-        <PhotoThumbnail fileName={item.photo?.fileName ?? findDish(dishes, item.name)?.photoFileName} fallbackIcon={KIND_ICONS[item.kind]} size={48} />
+        <PhotoThumbnail
+          fileName={item.photo?.fileName ?? findDish(dishes, item.name)?.photoFileName}
+          fallbackIcon={KIND_ICONS[item.kind]}
+          size={48}
+        />
         <ItemSummary {...summary} />
       </Stack>
     </Touchable>

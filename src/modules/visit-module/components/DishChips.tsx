@@ -19,7 +19,13 @@ export function DishChips({ dishes, formatLabel, onSelect }: DishChipsProps): Re
   return (
     <ChipRow>
       {dishes.map((dish) => (
-        <Chip key={dish.nameKey} {...(dish.flag === 'none' ? UNFLAGGED_STYLE : FLAG_STYLES[dish.flag])} label={dish.name} accessibilityLabel={formatLabel(dish.name)} onPress={() => onSelect(dish)} />
+        <Chip
+          key={dish.nameKey}
+          {...(dish.flag === 'none' ? UNFLAGGED_STYLE : FLAG_STYLES[dish.flag])}
+          label={dish.name}
+          accessibilityLabel={formatLabel(dish.name)}
+          onPress={() => onSelect(dish)}
+        />
       ))}
     </ChipRow>
   );

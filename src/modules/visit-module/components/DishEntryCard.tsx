@@ -18,10 +18,22 @@ export function DishEntryCard({ entry }: DishEntryCardProps): ReactElement {
   const navigation = useStackNavigation();
   const { formatRelativeDay, formatMoney } = useFormatters();
   const { visitId, localTime, priceMinor, currency, rating, flag, notes, photoFileName } = entry;
-  const summary = { title: formatRelativeDay(localTime), price: priceMinor === null ? null : formatMoney(priceMinor, currency), rating, flag, notes };
+  const summary = {
+    title: formatRelativeDay(localTime),
+    price: priceMinor === null ? null : formatMoney(priceMinor, currency),
+    rating,
+    flag,
+    notes,
+  };
 
   return (
-    <Card action={{ label: describeItem(summary), onPress: () => navigation.push('VisitDetail', { visitId }) }} style={styles.card}>
+    <Card
+      action={{
+        label: describeItem(summary),
+        onPress: () => navigation.push('VisitDetail', { visitId }),
+      }}
+      style={styles.card}
+    >
       {photoFileName !== null && <PhotoThumbnail fileName={photoFileName} size={48} />}
       <ItemSummary {...summary} />
     </Card>

@@ -19,10 +19,21 @@ const text = strings.visit.draft;
 /** Offers to continue each unfinished visit, once any interrupted picker's photos are in its draft. */
 export function DraftReminders(): ReactElement {
   const runtime = useRuntime();
-  const recovery = useQuery({ queryKey: ['pending-photos'], queryFn: () => recoverPendingPhotos(runtime).then(() => null), gcTime: Infinity });
+  const recovery = useQuery({
+    queryKey: ['pending-photos'],
+    queryFn: () => recoverPendingPhotos(runtime).then(() => null),
+    gcTime: Infinity,
+  });
   const { data: drafts = [] } = useDiaryQuery(['drafts'], ({ database }) => listDrafts(database));
 
-  return <>{!recovery.isPending && drafts.map((draft) => <DraftReminder key={draft.target.visitId ?? draft.target.placeId} {...draft} />)}</>;
+  return (
+    <>
+      {!recovery.isPending &&
+        drafts.map((draft) => (
+          <DraftReminder key={draft.target.visitId ?? draft.target.placeId} {...draft} />
+        ))}
+    </>
+  );
 }
 
 function DraftReminder({ target, placeName }: DraftListEntry): ReactElement {

@@ -26,10 +26,20 @@ interface ItemEditorProps {
 }
 
 const text = strings.visit.items;
-const KIND_OPTIONS = (['dish', 'drink'] as const).map((value) => ({ value, label: strings.common.kinds[value] }));
+const KIND_OPTIONS = (['dish', 'drink'] as const).map((value) => ({
+  value,
+  label: strings.common.kinds[value],
+}));
 
 /** All the fields of one item. It opens in place, so the draft includes what is being typed. */
-export function ItemEditor({ index, dishes, isImportingPhoto, onAddPhoto, onRemove, onDone }: ItemEditorProps): ReactElement {
+export function ItemEditor({
+  index,
+  dishes,
+  isImportingPhoto,
+  onAddPhoto,
+  onRemove,
+  onDone,
+}: ItemEditorProps): ReactElement {
   const [kind, setKind] = useVisitField(`items.${index}.kind`);
   const [flag, setFlag] = useVisitField(`items.${index}.flag`);
   const [photo, setPhoto] = useVisitField(`items.${index}.photo`);
@@ -50,15 +60,51 @@ export function ItemEditor({ index, dishes, isImportingPhoto, onAddPhoto, onRemo
           />
         ))}
       </Stack>
-      <SegmentedControl role="radio" label={text.kind} options={KIND_OPTIONS} value={kind} onChange={setKind} />
-      <FormTextField<VisitFormValues> name={`items.${index}.priceText`} label={text.price} inputMode="decimal" />
+      <SegmentedControl
+        role="radio"
+        label={text.kind}
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
+      <FormTextField<VisitFormValues>
+        name={`items.${index}.priceText`}
+        label={text.price}
+        inputMode="decimal"
+      />
       <Stack isRow gap="sm">
-        <FormTextField<VisitFormValues> name={`items.${index}.notes`} label={text.notes} multiline style={styles.fill} />
-        {photo ? <EditablePhoto fileName={photo.fileName} removeLabel={text.removePhoto} onRemove={() => setPhoto(null)} /> : <AddPhotoTile label={text.addPhoto} isBusy={isImportingPhoto} onPress={onAddPhoto} />}
+        <FormTextField<VisitFormValues>
+          name={`items.${index}.notes`}
+          label={text.notes}
+          multiline
+          style={styles.fill}
+        />
+        {photo ? (
+          <EditablePhoto
+            fileName={photo.fileName}
+            removeLabel={text.removePhoto}
+            onRemove={() => setPhoto(null)}
+          />
+        ) : (
+          <AddPhotoTile label={text.addPhoto} isBusy={isImportingPhoto} onPress={onAddPhoto} />
+        )}
       </Stack>
       <Stack isRow isWrapping gap="sm">
-        <Button isCompact variant="destructive" label={text.remove} onPress={onRemove} style={styles.action} />
-        <Button isCompact variant="secondary" icon="check" label={strings.common.done} onPress={onDone} style={styles.action} />
+        <Button
+          isCompact
+          variant="destructive"
+          label={text.remove}
+          onPress={onRemove}
+          style={styles.action}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="check"
+          label={strings.common.done}
+          onPress={onDone}
+          style={styles.action}
+        />
       </Stack>
     </Stack>
   );

@@ -28,7 +28,8 @@ export function ItemNameField({ index, dishes }: ItemNameFieldProps): ReactEleme
     const item = getValues(itemPath);
     const fields = prefillByName(item, newName, dishes, getValues('currency'));
     for (const key of ['kind', 'flag', 'priceText', 'prefilledFrom'] as const) {
-      if (fields[key] !== item[key]) setValue(`${itemPath}.${key}`, fields[key], { shouldDirty: true });
+      if (fields[key] !== item[key])
+        setValue(`${itemPath}.${key}`, fields[key], { shouldDirty: true });
     }
   }
 
@@ -39,9 +40,21 @@ export function ItemNameField({ index, dishes }: ItemNameFieldProps): ReactEleme
 
   return (
     <Stack gap="sm">
-      <FormTextField<VisitFormValues> name={`${itemPath}.name`} label={text.name} autoFocus={name === ''} returnKeyType="done" onChangeText={prefillItem} />
-      <DishChips dishes={suggestDishes(dishes, name, [name])} formatLabel={text.formatSuggestion} onSelect={acceptSuggestion} />
-      {findDish(dishes, name)?.flag === 'avoid' && <Notice icon="block" tone="negative" title={text.avoidWarning} />}
+      <FormTextField<VisitFormValues>
+        name={`${itemPath}.name`}
+        label={text.name}
+        autoFocus={name === ''}
+        returnKeyType="done"
+        onChangeText={prefillItem}
+      />
+      <DishChips
+        dishes={suggestDishes(dishes, name, [name])}
+        formatLabel={text.formatSuggestion}
+        onSelect={acceptSuggestion}
+      />
+      {findDish(dishes, name)?.flag === 'avoid' && (
+        <Notice icon="block" tone="negative" title={text.avoidWarning} />
+      )}
     </Stack>
   );
 }

@@ -14,10 +14,17 @@ import type { VisitFormValues } from '../utils/visit-form-values';
 export function ItemSumButton(): ReactElement | null {
   const { locale } = useRuntime();
   const { formatMoney } = useFormatters();
-  const { control, setValue } = useFormContext<VisitFormValues>();
-  const [items, currency, billText] = useWatch({ control, name: ['items', 'currency', 'billText'] });
+  const { control, setValue, clearErrors } = useFormContext<VisitFormValues>();
+  const [items, currency, billText] = useWatch({
+    control,
+    name: ['items', 'currency', 'billText'],
+  });
 
-  const sumMinor = items.reduce((sum, item) => sum + (parseAmountField(item.priceText, currency, locale.languageTag).amountMinor ?? 0), 0);
+  const sumMinor = items.reduce(
+    (sum, item) =>
+      sum + (parseAmountField(item.priceText, currency, locale.languageTag).amountMinor ?? 0),
+    0,
+  );
   if (sumMinor === 0 || billText !== '') return null;
 
   return (
@@ -26,7 +33,10 @@ export function ItemSumButton(): ReactElement | null {
       variant="secondary"
       icon="functions"
       label={strings.visit.bill.formatUseItemSum(formatMoney(sumMinor, currency))}
-      onPress={() => setValue('billText', formatPlainAmount(sumMinor, currency), { shouldDirty: true })}
+      onPress={() => {
+        setValue('billText', formatPlainAmount(sumMinor, currency), { shouldDirty: true });
+        clearErrors('tipText');
+      }}
     />
   );
 }

@@ -38,5 +38,13 @@ export function ItemSummary({ title, price, rating, flag, notes }: ItemSummaryPr
 
 /** Returns the summary as the label of a button that contains it. */
 export function describeItem({ title, price, rating, flag, notes }: ItemSummaryProps): string {
-  return [title, price, describeRating(rating), flag !== 'none' && strings.common.flags[flag], notes].filter(Boolean).join(', ');
+  return [
+    title,
+    price,
+    describeRating(rating),
+    flag !== 'none' && strings.common.flags[flag],
+    notes,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -37,11 +37,14 @@ export function ItemsCard({ dishes, photos }: ItemsCardProps): ReactElement {
 
   // An item with an error opens, and stays open while the diner corrects it.
   const invalidItemId = fields.find((_field, index) => errors.items?.[index])?.id;
-  if (invalidItemId !== undefined && invalidItemId !== expandedItemId) setExpandedItemId(invalidItemId);
+  if (invalidItemId !== undefined && invalidItemId !== expandedItemId)
+    setExpandedItemId(invalidItemId);
 
   /** Closes the open item, which is dropped if it is blank, and opens the one with `itemId`. */
   function expandItem(itemId: string | null): void {
-    const blankIndex = getValues('items').findIndex((item) => item.id === expandedItemId && isBlankItem(item));
+    const blankIndex = getValues('items').findIndex(
+      (item) => item.id === expandedItemId && isBlankItem(item),
+    );
     if (blankIndex >= 0) remove(blankIndex);
     setExpandedItemId(itemId);
   }
@@ -64,7 +67,14 @@ export function ItemsCard({ dishes, photos }: ItemsCardProps): ReactElement {
         <AppText role="heading" variant="title">
           {text.title}
         </AppText>
-        <Button isCompact variant="text" icon="add" label={text.add} accessibilityLabel={text.addLabel} onPress={addItem} />
+        <Button
+          isCompact
+          variant="text"
+          icon="add"
+          label={text.add}
+          accessibilityLabel={text.addLabel}
+          onPress={addItem}
+        />
       </Stack>
       {fields.length === 0 && dishes.length === 0 && (
         <AppText variant="secondary" color="mutedText">
@@ -75,22 +85,43 @@ export function ItemsCard({ dishes, photos }: ItemsCardProps): ReactElement {
         <Animated.View key={fieldKey} entering={ROW_ENTRANCE} style={styles.item}>
           {index > 0 && <Divider />}
           {id === expandedItemId ? (
-            <ItemEditor index={index} dishes={dishes} isImportingPhoto={photos.isImporting} onAddPhoto={() => photos.addPhotos({ itemId: id })} onRemove={() => remove(index)} onDone={() => finishItem(index)} />
+            <ItemEditor
+              index={index}
+              dishes={dishes}
+              isImportingPhoto={photos.isImporting}
+              onAddPhoto={() => photos.addPhotos({ itemId: id })}
+              onRemove={() => remove(index)}
+              onDone={() => finishItem(index)}
+            />
           ) : (
             <CollapsedItem index={index} dishes={dishes} onPress={() => expandItem(id)} />
           )}
         </Animated.View>
       ))}
-      {!fields.some(({ id }) => id === expandedItemId) && <UnorderedDishChips dishes={dishes} onSelect={addItem} />}
+      {!fields.some(({ id }) => id === expandedItemId) && (
+        <UnorderedDishChips dishes={dishes} onSelect={addItem} />
+      )}
     </Card>
   );
 }
 
 /** Offers the dishes of the place that the visit does not have yet. */
-function UnorderedDishChips({ dishes, onSelect }: { dishes: Dish[]; onSelect(dish: Dish): void }): ReactElement {
+function UnorderedDishChips({
+  dishes,
+  onSelect,
+}: {
+  dishes: Dish[];
+  onSelect(dish: Dish): void;
+}): ReactElement {
   const items = useWatch<VisitFormValues, 'items'>({ name: 'items' });
   const orderedNames = items.map((item) => item.name);
-  return <DishChips dishes={suggestDishes(dishes, '', orderedNames)} formatLabel={text.formatAdd} onSelect={onSelect} />;
+  return (
+    <DishChips
+      dishes={suggestDishes(dishes, '', orderedNames)}
+      formatLabel={text.formatAdd}
+      onSelect={onSelect}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

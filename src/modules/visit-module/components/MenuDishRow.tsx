@@ -36,14 +36,29 @@ export function MenuDishRow({ dish, isSelected, onPress }: MenuDishRowProps): Re
   const { name, flag, latestRating, averageRating, lastPriceMinor, lastPriceCurrency } = dish;
   const isFirst = dish.sectionPosition === 1;
   const flagLabel = strings.common.flags[flag];
-  const details = joinDetails([text.formatOrderCount(dish.orderCount), lastPriceMinor !== null && lastPriceCurrency !== null && formatMoney(lastPriceMinor, lastPriceCurrency)]);
-  const ratingLabels = latestRating === null ? [strings.common.notRated] : [text.formatLatestRating(latestRating), text.formatAverageRating(formatAverage(averageRating))];
+  const details = joinDetails([
+    text.formatOrderCount(dish.orderCount),
+    lastPriceMinor !== null &&
+      lastPriceCurrency !== null &&
+      formatMoney(lastPriceMinor, lastPriceCurrency),
+  ]);
+  const ratingLabels =
+    latestRating === null
+      ? [strings.common.notRated]
+      : [
+          text.formatLatestRating(latestRating),
+          text.formatAverageRating(formatAverage(averageRating)),
+        ];
 
   return (
     <View>
       {isFirst && (
         <View style={styles.heading}>
-          <GroupHeading {...FLAG_STYLES[flag]} title={flagLabel} detail={String(dish.sectionSize)} />
+          <GroupHeading
+            {...FLAG_STYLES[flag]}
+            title={flagLabel}
+            detail={String(dish.sectionSize)}
+          />
         </View>
       )}
       <Touchable
@@ -51,10 +66,25 @@ export function MenuDishRow({ dish, isSelected, onPress }: MenuDishRowProps): Re
         aria-checked={isSelected}
         label={[name, flagLabel, details, ...ratingLabels].join(', ')}
         onPress={onPress}
-        style={[styles.row, isFirst && styles.firstRow, dish.sectionPosition === dish.sectionSize && styles.lastRow, { backgroundColor: palette.card, borderColor: palette.border }]}
+        style={[
+          styles.row,
+          isFirst && styles.firstRow,
+          dish.sectionPosition === dish.sectionSize && styles.lastRow,
+          { backgroundColor: palette.card, borderColor: palette.border },
+        ]}
       >
-        {isSelected !== undefined && <Icon name={isSelected ? 'check-circle' : 'radio-button-unchecked'} size={24} color={isSelected ? 'link' : 'inactiveIcon'} />}
-        <PhotoThumbnail fileName={dish.photoFileName} fallbackIcon={KIND_ICONS[dish.kind]} size={48} />
+        {isSelected !== undefined && (
+          <Icon
+            name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+            size={24}
+            color={isSelected ? 'link' : 'inactiveIcon'}
+          />
+        )}
+        <PhotoThumbnail
+          fileName={dish.photoFileName}
+          fallbackIcon={KIND_ICONS[dish.kind]}
+          size={48}
+        />
         <Stack isFilling isRow={!isLargeText} gap="xs">
           <Stack isFilling={!isLargeText}>
             <AppText variant="title" numberOfLines={3}>
@@ -80,8 +110,19 @@ export function MenuDishRow({ dish, isSelected, onPress }: MenuDishRowProps): Re
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: SPACE.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderWidth: 1, borderTopWidth: 0 },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   ratings: { alignItems: 'flex-end' },
 });

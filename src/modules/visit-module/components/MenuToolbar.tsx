@@ -19,7 +19,13 @@ interface MenuToolbarProps {
 
 const text = strings.menu;
 
-export function MenuToolbar({ placeId, placeName, isSelecting, onToggleSelecting, onSearch }: MenuToolbarProps): ReactElement {
+export function MenuToolbar({
+  placeId,
+  placeName,
+  isSelecting,
+  onToggleSelecting,
+  onSearch,
+}: MenuToolbarProps): ReactElement {
   const { database, sharing } = useRuntime();
   const { showToast } = useFeedback();
 
@@ -31,9 +37,25 @@ export function MenuToolbar({ placeId, placeName, isSelecting, onToggleSelecting
 
   return (
     <ChipRow>
-      <Chip icon="checklist" label={text.select} accessibilityLabel={text.selectLabel} isSelected={isSelecting} onPress={onToggleSelecting} />
-      <Chip icon="search" label={text.search} accessibilityLabel={text.searchLabel} onPress={onSearch} />
-      <Chip icon="ios-share" label={text.share} accessibilityLabel={text.shareLabel} onPress={shareMenu} />
+      <Chip
+        icon="checklist"
+        label={text.select}
+        accessibilityLabel={text.selectLabel}
+        isSelected={isSelecting}
+        onPress={onToggleSelecting}
+      />
+      <Chip
+        icon="search"
+        label={text.search}
+        accessibilityLabel={text.searchLabel}
+        onPress={onSearch}
+      />
+      <Chip
+        icon="ios-share"
+        label={text.share}
+        accessibilityLabel={text.shareLabel}
+        onPress={shareMenu}
+      />
     </ChipRow>
   );
 }

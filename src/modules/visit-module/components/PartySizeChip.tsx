@@ -21,9 +21,23 @@ export function PartySizeChip(): ReactElement {
   const sizeLabel = partySize === null ? null : text.formatPeople(partySize);
 
   async function choosePartySize(): Promise<void> {
-    const size = await showMenu({ title: text.partySize, options: PARTY_SIZE_OPTIONS, selectedValue: partySize ?? 0 });
+    const size = await showMenu({
+      title: text.partySize,
+      options: PARTY_SIZE_OPTIONS,
+      selectedValue: partySize ?? 0,
+    });
     if (size !== null) setPartySize(size || null);
   }
 
-  return <Chip icon="people" label={sizeLabel ?? text.addPartySize} accessibilityLabel={strings.common.formatLabelledValue(text.partySize, sizeLabel ?? text.noPartySize)} onPress={choosePartySize} />;
+  return (
+    <Chip
+      icon="people"
+      label={sizeLabel ?? text.addPartySize}
+      accessibilityLabel={strings.common.formatLabelledValue(
+        text.partySize,
+        sizeLabel ?? text.noPartySize,
+      )}
+      onPress={choosePartySize}
+    />
+  );
 }

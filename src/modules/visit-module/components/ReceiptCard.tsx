@@ -28,7 +28,13 @@ export function ReceiptCard({ visit, totalMinor }: ReceiptCardProps): ReactEleme
   const tipPercent = calculateTipPercent(billMinor, tipMinor);
   const lines = [
     { label: text.bill, amountMinor: billMinor },
-    { label: joinDetails([text.tip, tipPercent !== null && strings.common.formatPercentage(tipPercent)]), amountMinor: tipMinor },
+    {
+      label: joinDetails([
+        text.tip,
+        tipPercent !== null && strings.common.formatPercentage(tipPercent),
+      ]),
+      amountMinor: tipMinor,
+    },
     { label: text.each, amountMinor: calculateShareMinor(totalMinor, partySize) },
   ];
 
@@ -50,7 +56,12 @@ export function ReceiptCard({ visit, totalMinor }: ReceiptCardProps): ReactEleme
         <AppText variant="title" color="onHeader">
           {text.totalPaid}
         </AppText>
-        <AppText variant="heading" color="gold" isTabular maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <AppText
+          variant="heading"
+          color="gold"
+          isTabular
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {formatMoney(totalMinor, currency)}
         </AppText>
       </Stack>

@@ -22,7 +22,13 @@ interface RenameDishSheetProps {
 
 const text = strings.menu.history;
 
-export function RenameDishSheet({ isVisible, placeId, dish, onRenamed, onClose }: RenameDishSheetProps): ReactElement {
+export function RenameDishSheet({
+  isVisible,
+  placeId,
+  dish,
+  onRenamed,
+  onClose,
+}: RenameDishSheetProps): ReactElement {
   const { runWrite, isWriting } = useDiaryWrite();
   const [name, setName] = useState(dish.name);
   const [error, setError] = useState<string>();
@@ -41,17 +47,36 @@ export function RenameDishSheet({ isVisible, placeId, dish, onRenamed, onClose }
     const rename = { placeId, nameKey: dish.nameKey, newName: parsedName.data };
 
     await runWrite(
-      async (runtime) => (!mergeTarget && (await findMergeTarget(runtime, rename))) || renameDish(runtime, rename),
+      async (runtime) =>
+        (!mergeTarget && (await findMergeTarget(runtime, rename))) || renameDish(runtime, rename),
       (result) => (typeof result === 'string' ? onRenamed(result) : setMergeTarget(result)),
       setError,
     );
   }
 
   return (
-    <BottomSheet title={text.renameTitle} isVisible={isVisible} onClose={onClose} footer={<Button label={mergeTarget ? text.merge : strings.common.save} isBusy={isWriting} onPress={submitName} />}>
+    <BottomSheet
+      title={text.renameTitle}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={
+        <Button
+          label={mergeTarget ? text.merge : strings.common.save}
+          isBusy={isWriting}
+          onPress={submitName}
+        />
+      }
+    >
       <AppText color="mutedText">{text.renameHelp}</AppText>
       <TextField label={text.name} value={name} error={error} onChangeText={editName} />
-      {mergeTarget && <Notice icon="merge" tone="idea" title={text.formatMergeTitle(mergeTarget.name)} message={text.mergeMessage} />}
+      {mergeTarget && (
+        <Notice
+          icon="merge"
+          tone="idea"
+          title={text.formatMergeTitle(mergeTarget.name)}
+          message={text.mergeMessage}
+        />
+      )}
     </BottomSheet>
   );
 }

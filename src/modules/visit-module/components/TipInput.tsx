@@ -14,7 +14,10 @@ import { useVisitField } from '../hooks/useVisitField';
 import { listTipPresets } from '../utils/bill-form';
 
 const text = strings.visit.bill;
-const TIP_MODE_OPTIONS = (['amount', 'percent'] as const).map((value) => ({ value, label: text.tipModes[value] }));
+const TIP_MODE_OPTIONS = (['amount', 'percent'] as const).map((value) => ({
+  value,
+  label: text.tipModes[value],
+}));
 
 /** A second tap on the selected chip leaves the tip blank, which differs from no tip. */
 export function TipInput(): ReactElement {
@@ -34,14 +37,39 @@ export function TipInput(): ReactElement {
         {listTipPresets(defaultTipPercent).map((percent) => {
           const isSelected = !isTyped && tipText === String(percent);
           const label = percent === 0 ? text.noTip : strings.common.formatPercentage(percent);
-          return <Chip key={percent} label={label} accessibilityLabel={percent === 0 ? label : text.formatTipOption(label)} isSelected={isSelected} onPress={() => setTip('preset', isSelected ? '' : String(percent))} />;
+          return (
+            <Chip
+              key={percent}
+              label={label}
+              accessibilityLabel={percent === 0 ? label : text.formatTipOption(label)}
+              isSelected={isSelected}
+              onPress={() => setTip('preset', isSelected ? '' : String(percent))}
+            />
+          );
         })}
-        <Chip label={text.otherTip} accessibilityLabel={text.otherTipLabel} isSelected={isTyped} onPress={() => setTip(isTyped ? 'preset' : 'amount', '')} />
+        <Chip
+          label={text.otherTip}
+          accessibilityLabel={text.otherTipLabel}
+          isSelected={isTyped}
+          onPress={() => setTip(isTyped ? 'preset' : 'amount', '')}
+        />
       </Stack>
       {isTyped ? (
         <>
-          <SegmentedControl role="radio" label={text.tipAs} options={TIP_MODE_OPTIONS} value={tipMode} onChange={(mode) => setTip(mode, tipText)} />
-          <TextField label={text.tipLabels[tipMode]} inputMode="decimal" value={tipText} error={error} onChangeText={setTipText} />
+          <SegmentedControl
+            role="radio"
+            label={text.tipAs}
+            options={TIP_MODE_OPTIONS}
+            value={tipMode}
+            onChange={(mode) => setTip(mode, tipText)}
+          />
+          <TextField
+            label={text.tipLabels[tipMode]}
+            inputMode="decimal"
+            value={tipText}
+            error={error}
+            onChangeText={setTipText}
+          />
         </>
       ) : (
         <ErrorText message={error} />

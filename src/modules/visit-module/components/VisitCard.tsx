@@ -24,7 +24,8 @@ export function VisitCard({ visit }: VisitCardProps): ReactElement {
   const navigation = useStackNavigation();
   const { formatRelativeDay, formatClockTime, formatMoney } = useFormatters();
   const ratings = RATING_CATEGORIES.flatMap((category) => visit[category] ?? []);
-  const average = ratings.length > 0 ? ratings.reduce((sum, rating) => sum + rating) / ratings.length : null;
+  const average =
+    ratings.length > 0 ? ratings.reduce((sum, rating) => sum + rating) / ratings.length : null;
   const totalMinor = calculateTotalMinor(visit.billMinor, visit.tipMinor);
   const day = formatRelativeDay(visit.localTime);
   const details = joinDetails([

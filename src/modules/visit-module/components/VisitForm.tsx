@@ -40,26 +40,51 @@ export function VisitForm({ title, target, data }: VisitFormProps): ReactElement
     <FormProvider {...form}>
       <ScreenFrame
         isScrollable
-        header={<ScreenHeader isEditor title={title} subtitle={data.placeName} onBack={navigation.goBack} />}
+        header={
+          <ScreenHeader
+            isEditor
+            title={title}
+            subtitle={data.placeName}
+            onBack={navigation.goBack}
+          />
+        }
         footer={
           <>
-            {photos.photoTime !== null && <PhotoDateOffer photoTime={photos.photoTime} onClose={photos.clearPhotoTime} />}
-            <Button label={text.save} isBusy={isSaving} isDisabled={photos.isImporting} onPress={submitVisit} />
+            {photos.photoTime !== null && (
+              <PhotoDateOffer photoTime={photos.photoTime} onClose={photos.clearPhotoTime} />
+            )}
+            <Button
+              label={text.save}
+              isBusy={isSaving}
+              isDisabled={photos.isImporting}
+              onPress={submitVisit}
+            />
           </>
         }
       >
-        {data.isResumedDraft && <Notice icon="edit-note" title={text.draft.resumed} message={text.draft.resumedHelp} />}
+        {data.isResumedDraft && (
+          <Notice icon="edit-note" title={text.draft.resumed} message={text.draft.resumedHelp} />
+        )}
         <VisitTimeRow />
         <Card style={styles.ratings}>
           {RATING_CATEGORIES.map((category) => (
-            <FormRatingInput key={category} name={category} label={strings.common.ratingCategories[category]} />
+            <FormRatingInput
+              key={category}
+              name={category}
+              label={strings.common.ratingCategories[category]}
+            />
           ))}
         </Card>
         <ItemsCard dishes={data.dishes} photos={photos} />
         <BillCard />
         <VisitPhotosCard photos={photos} />
         <Card>
-          <FormTextField<VisitFormValues> name="notes" label={text.notes} placeholder={text.notesPlaceholder} multiline />
+          <FormTextField<VisitFormValues>
+            name="notes"
+            label={text.notes}
+            placeholder={text.notesPlaceholder}
+            multiline
+          />
         </Card>
       </ScreenFrame>
     </FormProvider>

@@ -26,19 +26,35 @@ export function VisitItemsCard({ items, currency }: VisitItemsCardProps): ReactE
   return (
     <Card isFlush>
       {items.map(({ id, name, kind, priceMinor, rating, flag, notes, photo }, index) => {
-        const thumbnail = <PhotoThumbnail fileName={photo?.fileName} fallbackIcon={KIND_ICONS[kind]} size={48} />;
+        const thumbnail = (
+          <PhotoThumbnail fileName={photo?.fileName} fallbackIcon={KIND_ICONS[kind]} size={48} />
+        );
         return (
           <Fragment key={id}>
             {index > 0 && <Divider />}
             <Stack isRow gap="md" style={styles.row}>
               {photo ? (
-                <Touchable label={strings.visit.detail.formatViewPhoto(name)} onPress={() => navigation.navigate('PhotoViewer', { fileNames: [photo.fileName], initialIndex: 0 })}>
+                <Touchable
+                  label={strings.visit.detail.formatViewPhoto(name)}
+                  onPress={() =>
+                    navigation.navigate('PhotoViewer', {
+                      fileNames: [photo.fileName],
+                      initialIndex: 0,
+                    })
+                  }
+                >
                   {thumbnail}
                 </Touchable>
               ) : (
                 thumbnail
               )}
-              <ItemSummary title={name} price={priceMinor === null ? null : formatMoney(priceMinor, currency)} rating={rating} flag={flag} notes={notes} />
+              <ItemSummary
+                title={name}
+                price={priceMinor === null ? null : formatMoney(priceMinor, currency)}
+                rating={rating}
+                flag={flag}
+                notes={notes}
+              />
             </Stack>
           </Fragment>
         );

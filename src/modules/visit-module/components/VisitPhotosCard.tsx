@@ -29,9 +29,18 @@ export function VisitPhotosCard({ photos }: VisitPhotosCardProps): ReactElement 
       </Stack>
       <Stack isRow isWrapping gap="sm">
         {photoFiles.map(({ id, fileName }, index) => (
-          <EditablePhoto key={id} fileName={fileName} removeLabel={text.formatRemove(index + 1)} onRemove={() => setPhotoFiles(photoFiles.filter((photo) => photo.id !== id))} />
+          <EditablePhoto
+            key={id}
+            fileName={fileName}
+            removeLabel={text.formatRemove(index + 1)}
+            onRemove={() => setPhotoFiles(photoFiles.filter((photo) => photo.id !== id))}
+          />
         ))}
-        <AddPhotoTile label={text.add} isBusy={photos.isImporting} onPress={() => photos.addPhotos({ itemId: null })} />
+        <AddPhotoTile
+          label={text.add}
+          isBusy={photos.isImporting}
+          onPress={() => photos.addPhotos({ itemId: null })}
+        />
       </Stack>
     </Card>
   );

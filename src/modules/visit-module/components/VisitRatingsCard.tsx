@@ -21,7 +21,14 @@ export function VisitRatingsCard({ visit }: VisitRatingsCardProps): ReactElement
       {RATING_CATEGORIES.map((category) => {
         const label = strings.common.ratingCategories[category];
         return (
-          <Stack key={category} isRow isSpread accessible aria-label={strings.common.formatLabelledValue(label, describeRating(visit[category]))} style={isLargeText ? styles.fullWidth : styles.halfWidth}>
+          <Stack
+            key={category}
+            isRow
+            isSpread
+            accessible
+            aria-label={strings.common.formatLabelledValue(label, describeRating(visit[category]))}
+            style={isLargeText ? styles.fullWidth : styles.halfWidth}
+          >
             <AppText variant="secondary" color="mutedText">
               {label}
             </AppText>

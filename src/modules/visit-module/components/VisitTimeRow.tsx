@@ -52,15 +52,31 @@ export function VisitTimeRow(): ReactElement {
   return (
     <Stack>
       <Stack isRow isWrapping gap="sm">
-        <Chip icon="event" label={labels.date} tone={error ? 'negative' : undefined} accessibilityLabel={strings.common.formatLabelledValue(text.date, labels.date)} onPress={() => openPicker('date')} />
-        <Chip icon="schedule" label={labels.time} accessibilityLabel={strings.common.formatLabelledValue(text.time, labels.time)} onPress={() => openPicker('time')} />
+        <Chip
+          icon="event"
+          label={labels.date}
+          tone={error ? 'negative' : undefined}
+          accessibilityLabel={strings.common.formatLabelledValue(text.date, labels.date)}
+          onPress={() => openPicker('date')}
+        />
+        <Chip
+          icon="schedule"
+          label={labels.time}
+          accessibilityLabel={strings.common.formatLabelledValue(text.time, labels.time)}
+          onPress={() => openPicker('time')}
+        />
         <PartySizeChip />
       </Stack>
       <ErrorText message={error} />
       {isSystemDialog ? (
         isPickerOpen && picker
       ) : (
-        <BottomSheet title={text[mode]} isVisible={isPickerOpen} onClose={closePicker} footer={<Button label={strings.common.done} onPress={closePicker} />}>
+        <BottomSheet
+          title={text[mode]}
+          isVisible={isPickerOpen}
+          onClose={closePicker}
+          footer={<Button label={strings.common.done} onPress={closePicker} />}
+        >
           {picker}
         </BottomSheet>
       )}

@@ -12,14 +12,31 @@ import type { VisitFormValues } from '../utils/visit-form-values';
 export type VisitFormApi = UseFormReturn<VisitFormValues, unknown, VisitContent>;
 
 /** Writes the draft shortly after each change, and at once when the app leaves the foreground. */
-export function useDraftAutosave(form: VisitFormApi, target: VisitTarget, data: VisitEditorData): DraftWriter {
+export function useDraftAutosave(
+  form: VisitFormApi,
+  target: VisitTarget,
+  data: VisitEditorData,
+): DraftWriter {
   const runtime = useRuntime();
-  const [draftWriter] = useState(() => createDraftWriter(runtime, target, form.getValues, data.isResumedDraft ? null : data.initialValues));
+  const [draftWriter] = useState(() =>
+    createDraftWriter(
+      runtime,
+      target,
+      form.getValues,
+      data.isResumedDraft ? null : data.initialValues,
+    ),
+  );
   const { subscribe } = form;
 
   useEffect(() => {
-    const unsubscribe = subscribe({ formState: { values: true }, callback: draftWriter.scheduleWrite });
-    const appStateSubscription = AppState.addEventListener('change', draftWriter.flushScheduledWrite);
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: draftWriter.scheduleWrite,
+    });
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      draftWriter.flushScheduledWrite,
+    );
     return () => {
       unsubscribe();
       appStateSubscription.remove();

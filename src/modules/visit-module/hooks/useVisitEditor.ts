@@ -56,24 +56,28 @@ export function useVisitEditor(target: VisitTarget, data: VisitEditorData): Visi
     }, onSuccess);
   }
 
-  const leaveEditor = useLeaveGuard(isDirty || data.isResumedDraft || photos.isImporting, async () => {
-    const choice = await showDialog({
-      title: text.draft.leaveTitle,
-      message: text.draft.leaveMessage,
-      actions: [
-        { value: 'keep', label: text.draft.finishLater },
-        { value: 'discard', label: strings.common.unsavedChanges.discard, isDestructive: true },
-      ],
-      cancelLabel: strings.common.unsavedChanges.keepEditing,
-    });
-    if (choice === null) return false;
+  const leaveEditor = useLeaveGuard(
+    isDirty || data.isResumedDraft || photos.isImporting,
+    async () => {
+      const choice = await showDialog({
+        title: text.draft.leaveTitle,
+        message: text.draft.leaveMessage,
+        actions: [
+          { value: 'keep', label: text.draft.finishLater },
+          { value: 'discard', label: strings.common.unsavedChanges.discard, isDestructive: true },
+        ],
+        cancelLabel: strings.common.unsavedChanges.keepEditing,
+      });
+      if (choice === null) return false;
 
-    const write = choice === 'keep' ? draftWriter.writeDraft : () => discardDraft(runtime, target);
-    let isWritten = false;
-    await runFinalWrite(write, () => (isWritten = true));
-    // A draft that cannot be kept must not be lost, but a failed discard must not trap the diner.
-    return isWritten || choice === 'discard';
-  });
+      const write =
+        choice === 'keep' ? draftWriter.writeDraft : () => discardDraft(runtime, target);
+      let isWritten = false;
+      await runFinalWrite(write, () => (isWritten = true));
+      // A draft that cannot be kept must not be lost, but a failed discard must not trap the diner.
+      return isWritten || choice === 'discard';
+    },
+  );
 
   function saveContent(content: VisitContent): Promise<void> {
     return runFinalWrite(
@@ -81,10 +85,17 @@ export function useVisitEditor(target: VisitTarget, data: VisitEditorData): Visi
       () => {
         playSuccessHaptic();
         showToast(text.saved);
-        leaveEditor(() => navigation.popTo('PlaceDetail', { placeId: target.placeId, tab: 'visits' }));
+        leaveEditor(() =>
+          navigation.popTo('PlaceDetail', { placeId: target.placeId, tab: 'visits' }),
+        );
       },
     );
   }
 
-  return { form, photos, isSaving: isWriting, submitVisit: () => form.handleSubmit(saveContent, () => showToast(text.fixErrors))() };
+  return {
+    form,
+    photos,
+    isSaving: isWriting,
+    submitVisit: () => form.handleSubmit(saveContent, () => showToast(text.fixErrors))(),
+  };
 }

@@ -22,7 +22,10 @@ export interface VisitPhotos {
   addPhotos(owner: PhotoOwner): Promise<void>;
 }
 
-export function useVisitPhotos({ getValues, setValue }: VisitFormApi, draftWriter: DraftWriter): VisitPhotos {
+export function useVisitPhotos(
+  { getValues, setValue }: VisitFormApi,
+  draftWriter: DraftWriter,
+): VisitPhotos {
   const runtime = useRuntime();
   const pickImages = usePhotoPicker();
   const { showToast } = useFeedback();

@@ -15,7 +15,10 @@ export interface MenuDish extends Dish {
   sectionSize: number;
 }
 
-export interface DishEntry extends Pick<Item, 'id' | 'visitId' | 'priceMinor' | 'rating' | 'flag' | 'notes'> {
+export interface DishEntry extends Pick<
+  Item,
+  'id' | 'visitId' | 'priceMinor' | 'rating' | 'flag' | 'notes'
+> {
   localTime: LocalTime;
   currency: string;
   photoFileName: string | null;
@@ -26,10 +29,18 @@ const DISH_ORDER = 'averageRating DESC, orderCount DESC, searchName, nameKey';
 
 /** Returns all the dishes of a place: Order again first, then the best rated. */
 export function readDishes(executor: SqlExecutor, placeId: string): Promise<Dish[]> {
-  return executor.query(`SELECT * FROM dishes WHERE placeId = ? ORDER BY ${SECTION_ORDER}, ${DISH_ORDER}`, [placeId]);
+  return executor.query(
+    `SELECT * FROM dishes WHERE placeId = ? ORDER BY ${SECTION_ORDER}, ${DISH_ORDER}`,
+    [placeId],
+  );
 }
 
-export function readMenuPage(executor: SqlExecutor, placeId: string, searchText: string, offset: number): Promise<MenuDish[]> {
+export function readMenuPage(
+  executor: SqlExecutor,
+  placeId: string,
+  searchText: string,
+  offset: number,
+): Promise<MenuDish[]> {
   const terms = splitSearchTerms(searchText);
   return queryPage(
     executor,
@@ -43,11 +54,18 @@ export function readMenuPage(executor: SqlExecutor, placeId: string, searchText:
 }
 
 export async function countDishes(executor: SqlExecutor, placeId: string): Promise<number> {
-  const [row] = await executor.query<{ dishCount: number }>('SELECT count(*) AS dishCount FROM dishes WHERE placeId = ?', [placeId]);
+  const [row] = await executor.query<{ dishCount: number }>(
+    'SELECT count(*) AS dishCount FROM dishes WHERE placeId = ?',
+    [placeId],
+  );
   return row?.dishCount ?? 0;
 }
 
-export async function readDish(executor: SqlExecutor, placeId: string, nameKey: string): Promise<(Dish & { placeName: string }) | null> {
+export async function readDish(
+  executor: SqlExecutor,
+  placeId: string,
+  nameKey: string,
+): Promise<(Dish & { placeName: string }) | null> {
   const [dish] = await executor.query<Dish & { placeName: string }>(
     `SELECT dishes.*, places.name AS placeName FROM dishes JOIN places ON places.id = placeId
      WHERE placeId = ? AND nameKey = ?`,
@@ -56,7 +74,12 @@ export async function readDish(executor: SqlExecutor, placeId: string, nameKey: 
   return dish ?? null;
 }
 
-export function readDishEntryPage(executor: SqlExecutor, placeId: string, nameKey: string, offset: number): Promise<DishEntry[]> {
+export function readDishEntryPage(
+  executor: SqlExecutor,
+  placeId: string,
+  nameKey: string,
+  offset: number,
+): Promise<DishEntry[]> {
   return queryPage(
     executor,
     `SELECT items.id, visitId, priceMinor, rating, flag, items.notes, localTime, currency,
@@ -68,12 +91,22 @@ export function readDishEntryPage(executor: SqlExecutor, placeId: string, nameKe
   );
 }
 
-export function readDishItems(executor: SqlExecutor, placeId: string, nameKey: string): Promise<Item[]> {
-  return executor.query(`SELECT ${RECORD_COLUMNS.items} FROM items WHERE placeId = ? AND nameKey = ?`, [placeId, nameKey]);
+export function readDishItems(
+  executor: SqlExecutor,
+  placeId: string,
+  nameKey: string,
+): Promise<Item[]> {
+  return executor.query(
+    `SELECT ${RECORD_COLUMNS.items} FROM items WHERE placeId = ? AND nameKey = ?`,
+    [placeId, nameKey],
+  );
 }
 
 /** Returns the items of the last visit, less those flagged Avoid, for "Same as last time". */
-export async function readRepeatNameKeys(executor: SqlExecutor, placeId: string): Promise<string[]> {
+export async function readRepeatNameKeys(
+  executor: SqlExecutor,
+  placeId: string,
+): Promise<string[]> {
   const rows = await executor.query<{ nameKey: string }>(
     `SELECT nameKey FROM items JOIN dishes USING (placeId, nameKey)
      WHERE visitId = (SELECT id FROM visits WHERE placeId = ? ORDER BY ${LATEST_VISIT_FIRST} LIMIT 1)

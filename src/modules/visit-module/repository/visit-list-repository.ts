@@ -4,7 +4,10 @@ import { LATEST_VISIT_FIRST, VISIT_PHOTO_ORDER } from '@/database/summary-reposi
 import { RATING_CATEGORIES, type RatingCategory, type Visit } from '@/types/records';
 import type { LocalTime } from '@/utils/dates';
 
-export interface VisitListEntry extends Pick<Visit, 'id' | RatingCategory | 'billMinor' | 'tipMinor' | 'currency' | 'partySize'> {
+export interface VisitListEntry extends Pick<
+  Visit,
+  'id' | RatingCategory | 'billMinor' | 'tipMinor' | 'currency' | 'partySize'
+> {
   localTime: LocalTime;
   /** The item names, joined by commas. */
   itemNames: string | null;
@@ -17,7 +20,11 @@ export interface VisitNote {
   notes: string;
 }
 
-export function readVisitPage(executor: SqlExecutor, placeId: string, offset: number): Promise<VisitListEntry[]> {
+export function readVisitPage(
+  executor: SqlExecutor,
+  placeId: string,
+  offset: number,
+): Promise<VisitListEntry[]> {
   return queryPage(
     executor,
     `SELECT id, localTime, ${RATING_CATEGORIES.join()}, billMinor, tipMinor, currency, partySize,
@@ -29,7 +36,11 @@ export function readVisitPage(executor: SqlExecutor, placeId: string, offset: nu
   );
 }
 
-export function readVisitNotePage(executor: SqlExecutor, placeId: string, offset: number): Promise<VisitNote[]> {
+export function readVisitNotePage(
+  executor: SqlExecutor,
+  placeId: string,
+  offset: number,
+): Promise<VisitNote[]> {
   return queryPage(
     executor,
     `SELECT id, localTime, notes FROM visits WHERE placeId = ? AND notes IS NOT NULL

@@ -24,12 +24,20 @@ import { readDish, readDishEntryPage } from '../repository/dish-repository';
 
 const text = strings.menu.history;
 
-export function DishHistoryScreen({ route, navigation }: StackScreenProps<'DishHistory'>): ReactElement {
+export function DishHistoryScreen({
+  route,
+  navigation,
+}: StackScreenProps<'DishHistory'>): ReactElement {
   const { placeId, nameKey } = route.params;
   const { formatMoney } = useFormatters();
   const [isRenaming, setIsRenaming] = useState(false);
-  const dishQuery = useDiaryQuery(['dish', placeId, nameKey], ({ database }) => readDish(database, placeId, nameKey));
-  const entriesQuery = usePagedDiaryQuery(['dish-entries', placeId, nameKey], ({ database }, offset) => readDishEntryPage(database, placeId, nameKey, offset));
+  const dishQuery = useDiaryQuery(['dish', placeId, nameKey], ({ database }) =>
+    readDish(database, placeId, nameKey),
+  );
+  const entriesQuery = usePagedDiaryQuery(
+    ['dish-entries', placeId, nameKey],
+    ({ database }, offset) => readDishEntryPage(database, placeId, nameKey, offset),
+  );
   const dish = dishQuery.data;
   if (!dish) return <RecordStatusScreen title={strings.menu.title} query={dishQuery} />;
 
@@ -38,12 +46,32 @@ export function DishHistoryScreen({ route, navigation }: StackScreenProps<'DishH
   const figures = [
     { label: text.average, value: formatAverage(dish.averageRating) },
     { label: text.ordered, value: strings.menu.formatOrderCount(dish.orderCount) },
-    { label: text.lastPrice, value: lastPriceMinor !== null && lastPriceCurrency ? formatMoney(lastPriceMinor, lastPriceCurrency) : strings.common.noValue },
+    {
+      label: text.lastPrice,
+      value:
+        lastPriceMinor !== null && lastPriceCurrency
+          ? formatMoney(lastPriceMinor, lastPriceCurrency)
+          : strings.common.noValue,
+    },
   ];
 
   return (
     <ScreenFrame
-      header={<ScreenHeader title={dish.name} subtitle={dish.placeName} onBack={navigation.goBack} actions={<IconButton variant="header" icon="edit" label={text.rename} onPress={() => setIsRenaming(true)} />} />}
+      header={
+        <ScreenHeader
+          title={dish.name}
+          subtitle={dish.placeName}
+          onBack={navigation.goBack}
+          actions={
+            <IconButton
+              variant="header"
+              icon="edit"
+              label={text.rename}
+              onPress={() => setIsRenaming(true)}
+            />
+          }
+        />
+      }
     >
       <PagedList
         query={entriesQuery}

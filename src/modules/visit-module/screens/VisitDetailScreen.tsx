@@ -30,7 +30,10 @@ import { listPhotoFileNames } from '../utils/visit-content';
 
 const text = strings.visit.detail;
 
-export function VisitDetailScreen({ route, navigation }: StackScreenProps<'VisitDetail'>): ReactElement {
+export function VisitDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'VisitDetail'>): ReactElement {
   const { visitId } = route.params;
   const { showDialog, showToast } = useFeedback();
   const { runWrite } = useDiaryWrite();
@@ -43,12 +46,23 @@ export function VisitDetailScreen({ route, navigation }: StackScreenProps<'Visit
   const localTime = toLocalTime(visit.visitedAt, visit.utcOffsetMinutes);
   const totalMinor = calculateTotalMinor(visit.billMinor, visit.tipMinor);
   const hasRatings = RATING_CATEGORIES.some((category) => visit[category] !== null);
-  const isEmpty = !hasRatings && !visit.notes && totalMinor === null && visit.items.length + visit.photos.length === 0;
-  const deleteMessage = text.formatDeleteMessage(visit.items.length, listPhotoFileNames(visit).length);
+  const isEmpty =
+    !hasRatings &&
+    !visit.notes &&
+    totalMinor === null &&
+    visit.items.length + visit.photos.length === 0;
+  const deleteMessage = text.formatDeleteMessage(
+    visit.items.length,
+    listPhotoFileNames(visit).length,
+  );
   const openEditor = (): void => navigation.navigate('VisitEditor', target);
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await showDialog({ title: text.deleteTitle, message: deleteMessage, actions: [{ value: true, label: strings.common.delete, isDestructive: true }] });
+    const isConfirmed = await showDialog({
+      title: text.deleteTitle,
+      message: deleteMessage,
+      actions: [{ value: true, label: strings.common.delete, isDestructive: true }],
+    });
     if (!isConfirmed) return;
     await runWrite(
       (runtime) => deleteVisit(runtime, target),
@@ -70,14 +84,27 @@ export function VisitDetailScreen({ route, navigation }: StackScreenProps<'Visit
           actions={
             <>
               <IconButton variant="header" icon="edit" label={text.edit} onPress={openEditor} />
-              <IconButton variant="header" icon="delete-outline" label={text.delete} onPress={confirmDeletion} />
+              <IconButton
+                variant="header"
+                icon="delete-outline"
+                label={text.delete}
+                onPress={confirmDeletion}
+              />
             </>
           }
         />
       }
     >
-      {visit.photos.length > 0 && <PhotoMosaic fileNames={visit.photos.map((photo) => photo.fileName)} />}
-      <GroupHeading icon="schedule" title={joinDetails([formatClockTime(localTime), visit.partySize !== null && strings.visit.formatPeople(visit.partySize)])} />
+      {visit.photos.length > 0 && (
+        <PhotoMosaic fileNames={visit.photos.map((photo) => photo.fileName)} />
+      )}
+      <GroupHeading
+        icon="schedule"
+        title={joinDetails([
+          formatClockTime(localTime),
+          visit.partySize !== null && strings.visit.formatPeople(visit.partySize),
+        ])}
+      />
       {hasRatings && <VisitRatingsCard visit={visit} />}
       {visit.notes !== null && (
         <Card>

@@ -13,7 +13,10 @@ export function VisitEditorScreen({ route }: StackScreenProps<'VisitEditor'>): R
   const runtime = useRuntime();
   const { placeId, visitId } = route.params;
   // Not a diary query: a write must not reload the values from which the form started.
-  const query = useQuery({ queryKey: ['visit-editor', route.key], queryFn: () => loadVisitEditor(runtime, route.params) });
+  const query = useQuery({
+    queryKey: ['visit-editor', route.key],
+    queryFn: () => loadVisitEditor(runtime, route.params),
+  });
   const title = visitId === undefined ? strings.visit.newTitle : strings.visit.editTitle;
 
   if (!query.data) return <RecordStatusScreen title={title} query={query} />;

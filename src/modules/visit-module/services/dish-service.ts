@@ -13,16 +13,24 @@ interface DishRename {
 }
 
 /** Returns the other dish of the place that `rename` would merge with. */
-export async function findMergeTarget({ database }: ServiceContext, { placeId, nameKey, newName }: DishRename): Promise<Dish | null> {
+export async function findMergeTarget(
+  { database }: ServiceContext,
+  { placeId, nameKey, newName }: DishRename,
+): Promise<Dish | null> {
   const newNameKey = createNameKey(newName);
   return newNameKey === nameKey ? null : readDish(database, placeId, newNameKey);
 }
 
 /** Renames every entry of a dish at one place, and returns the new `nameKey`. */
-export function renameDish({ database }: ServiceContext, { placeId, nameKey, newName }: DishRename): Promise<string> {
+export function renameDish(
+  { database }: ServiceContext,
+  { placeId, nameKey, newName }: DishRename,
+): Promise<string> {
   return database.runTransaction(async (transaction) => {
     const items = await readDishItems(transaction, placeId, nameKey);
-    await writeRecords(transaction, { items: items.map((item) => itemSchema.parse({ ...item, name: newName })) });
+    await writeRecords(transaction, {
+      items: items.map((item) => itemSchema.parse({ ...item, name: newName })),
+    });
     return createNameKey(newName);
   });
 }

@@ -1,13 +1,26 @@
 import type { Runtime, ServiceContext } from '@/context/runtime';
 import { commitAndDeletePhotos } from '@/modules/photo-module/services/file-cleanup-service';
-import { importPhotos, type PhotoImportContext } from '@/modules/photo-module/services/photo-import-service';
+import {
+  importPhotos,
+  type PhotoImportContext,
+} from '@/modules/photo-module/services/photo-import-service';
 
-import { deleteDraftRow, insertDraft, listDrafts, readDraft, type VisitDraft } from '../repository/draft-repository';
+import {
+  deleteDraftRow,
+  insertDraft,
+  listDrafts,
+  readDraft,
+  type VisitDraft,
+} from '../repository/draft-repository';
 import type { VisitTarget } from '../utils/visit-content';
 import { attachPhoto } from '../utils/visit-form-values';
 
 /** Replaces the draft of `target`, and deletes the photos that only the old draft had. */
-export function storeDraft(context: ServiceContext, target: VisitTarget, draft: VisitDraft): Promise<void> {
+export function storeDraft(
+  context: ServiceContext,
+  target: VisitTarget,
+  draft: VisitDraft,
+): Promise<void> {
   return commitAndDeletePhotos(context, async (transaction) => {
     const oldFileNames = await deleteDraftRow(transaction, target);
     await insertDraft(transaction, target, draft, context.getNow().toISOString());
@@ -20,7 +33,9 @@ export function discardDraft(context: ServiceContext, target: VisitTarget): Prom
 }
 
 /** Adds the images of a picker during which Android destroyed the activity to the draft that opened it. */
-export async function recoverPendingPhotos(context: PhotoImportContext & Pick<Runtime, 'photoPicker'>): Promise<void> {
+export async function recoverPendingPhotos(
+  context: PhotoImportContext & Pick<Runtime, 'photoPicker'>,
+): Promise<void> {
   const [latestEntry] = await listDrafts(context.database);
   const draft = latestEntry && (await readDraft(context.database, latestEntry.target));
   const owner = draft?.pendingPhotoOwner;

@@ -1,7 +1,11 @@
 import type { ServiceContext } from '@/context/runtime';
 
 import type { VisitTarget } from '../utils/visit-content';
-import { visitFormValuesSchema, type PhotoOwner, type VisitFormValues } from '../utils/visit-form-values';
+import {
+  visitFormValuesSchema,
+  type PhotoOwner,
+  type VisitFormValues,
+} from '../utils/visit-form-values';
 import { discardDraft, storeDraft } from './draft-service';
 
 export interface DraftWriter {
@@ -17,7 +21,12 @@ export interface DraftWriter {
 const WRITE_DELAY_MS = 400;
 
 /** While the form still holds `pristineValues`, a write removes the draft instead. */
-export function createDraftWriter(context: ServiceContext, target: VisitTarget, getValues: () => VisitFormValues, pristineValues: VisitFormValues | null): DraftWriter {
+export function createDraftWriter(
+  context: ServiceContext,
+  target: VisitTarget,
+  getValues: () => VisitFormValues,
+  pristineValues: VisitFormValues | null,
+): DraftWriter {
   const pristineJson = pristineValues && serializeValues(pristineValues);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let pendingPhotoOwner: PhotoOwner | null = null;
@@ -32,7 +41,9 @@ export function createDraftWriter(context: ServiceContext, target: VisitTarget, 
     cancelScheduledWrite();
     const values = getValues();
     const isPristine = pendingPhotoOwner === null && serializeValues(values) === pristineJson;
-    await (isPristine ? discardDraft(context, target) : storeDraft(context, target, { values, pendingPhotoOwner }));
+    await (isPristine
+      ? discardDraft(context, target)
+      : storeDraft(context, target, { values, pendingPhotoOwner }));
   }
 
   /** A failure is not reported: the form still holds the values, and Save reports its own. */

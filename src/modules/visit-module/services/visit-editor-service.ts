@@ -21,10 +21,16 @@ export interface VisitEditorData {
  * Returns what the editor starts with: the draft, else the stored visit, else a blank visit, plus
  * the dishes in `nameKeys` that it lacks. Returns null if the place or the visit no longer exists.
  */
-export async function loadVisitEditor({ database, createId, getNow }: ServiceContext, { nameKeys = [], ...target }: StackParams['VisitEditor']): Promise<VisitEditorData | null> {
+export async function loadVisitEditor(
+  { database, createId, getNow }: ServiceContext,
+  { nameKeys = [], ...target }: StackParams['VisitEditor'],
+): Promise<VisitEditorData | null> {
   const place = await readPlaceContext(database, target.placeId);
   const { defaultCurrency, defaultTipPercent } = await readSettings(database);
-  const content = target.visitId === undefined ? createBlankVisit(getNow(), place?.lastCurrency ?? defaultCurrency) : await readVisit(database, target.visitId);
+  const content =
+    target.visitId === undefined
+      ? createBlankVisit(getNow(), place?.lastCurrency ?? defaultCurrency)
+      : await readVisit(database, target.visitId);
   if (!place || !content) return null;
 
   const dishes = await readDishes(database, target.placeId);
@@ -34,7 +40,14 @@ export async function loadVisitEditor({ database, createId, getNow }: ServiceCon
   const presentDishes = values.items.map((item) => findDish(dishes, item.name));
   const addedItems = nameKeys.flatMap((nameKey) => {
     const dish = findDish(dishes, nameKey);
-    return dish && !presentDishes.includes(dish) ? createItem(createId(), values.currency, dish) : [];
+    return dish && !presentDishes.includes(dish)
+      ? createItem(createId(), values.currency, dish)
+      : [];
   });
-  return { placeName: place.placeName, dishes, initialValues: { ...values, items: [...values.items, ...addedItems] }, isResumedDraft: draft !== null };
+  return {
+    placeName: place.placeName,
+    dishes,
+    initialValues: { ...values, items: [...values.items, ...addedItems] },
+    isResumedDraft: draft !== null,
+  };
 }

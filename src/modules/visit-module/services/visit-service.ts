@@ -3,20 +3,36 @@ import type { ServiceContext } from '@/context/runtime';
 import { writeRecords } from '@/database/record-repository';
 import { refreshSummaries } from '@/database/summary-repository';
 import { commitAndDeletePhotos } from '@/modules/photo-module/services/file-cleanup-service';
-import { itemSchema, photoSchema, visitSchema, type DiaryRecords, type Visit } from '@/types/records';
+import {
+  itemSchema,
+  photoSchema,
+  visitSchema,
+  type DiaryRecords,
+  type Visit,
+} from '@/types/records';
 
 import { deleteDraftRow } from '../repository/draft-repository';
 import { deleteVisitRow, markPlaceVisited, readVisit } from '../repository/visit-repository';
 import { listPhotoFileNames, type VisitContent, type VisitTarget } from '../utils/visit-content';
 
 /** Creates or replaces the visit of `target`, removes its draft, and returns the visit's id. */
-export async function saveVisit(context: ServiceContext, target: VisitTarget, content: VisitContent): Promise<string> {
+export async function saveVisit(
+  context: ServiceContext,
+  target: VisitTarget,
+  content: VisitContent,
+): Promise<string> {
   const { placeId, visitId = context.createId() } = target;
   const now = context.getNow().toISOString();
 
   await commitAndDeletePhotos(context, async (transaction) => {
     const { createdAt, fileNames } = await removeVisitAndDraft(transaction, target);
-    const visit = visitSchema.parse({ ...content, id: visitId, placeId, createdAt: createdAt ?? now, updatedAt: now });
+    const visit = visitSchema.parse({
+      ...content,
+      id: visitId,
+      placeId,
+      createdAt: createdAt ?? now,
+      updatedAt: now,
+    });
     await writeRecords(transaction, createVisitRecords(visit, content));
     if (createdAt === null) await markPlaceVisited(transaction, placeId, now);
     return fileNames;
@@ -34,21 +50,36 @@ export function deleteVisit(context: ServiceContext, target: Required<VisitTarge
 }
 
 /** Returns the files of the removed rows, and `createdAt` if `target` was a stored visit. */
-async function removeVisitAndDraft(transaction: SqlExecutor, target: VisitTarget): Promise<{ createdAt: string | null; fileNames: string[] }> {
+async function removeVisitAndDraft(
+  transaction: SqlExecutor,
+  target: VisitTarget,
+): Promise<{ createdAt: string | null; fileNames: string[] }> {
   const draftFileNames = await deleteDraftRow(transaction, target);
   const visit = target.visitId === undefined ? null : await readVisit(transaction, target.visitId);
   if (!visit) return { createdAt: null, fileNames: draftFileNames };
 
   await deleteVisitRow(transaction, visit.id);
-  return { createdAt: visit.createdAt, fileNames: [...draftFileNames, ...listPhotoFileNames(visit)] };
+  return {
+    createdAt: visit.createdAt,
+    fileNames: [...draftFileNames, ...listPhotoFileNames(visit)],
+  };
 }
 
 function createVisitRecords(visit: Visit, { items, photos }: VisitContent): Partial<DiaryRecords> {
-  const visitPhotos = photos.map((photo, sortIndex) => ({ ...photo, ownerType: 'visit', ownerId: visit.id, sortIndex }));
-  const itemPhotos = items.flatMap(({ id, photo }, sortIndex) => (photo ? { ...photo, ownerType: 'item', ownerId: id, sortIndex } : []));
+  const visitPhotos = photos.map((photo, sortIndex) => ({
+    ...photo,
+    ownerType: 'visit',
+    ownerId: visit.id,
+    sortIndex,
+  }));
+  const itemPhotos = items.flatMap(({ id, photo }, sortIndex) =>
+    photo ? { ...photo, ownerType: 'item', ownerId: id, sortIndex } : [],
+  );
   return {
     visits: [visit],
-    items: items.map((item, sortIndex) => itemSchema.parse({ ...item, visitId: visit.id, placeId: visit.placeId, sortIndex })),
+    items: items.map((item, sortIndex) =>
+      itemSchema.parse({ ...item, visitId: visit.id, placeId: visit.placeId, sortIndex }),
+    ),
     photos: [...visitPhotos, ...itemPhotos].map((photo) => photoSchema.parse(photo)),
   };
 }

@@ -1,6 +1,12 @@
 import { strings } from '@/constants/translations/en';
 import type { Visit } from '@/types/records';
-import { calculateTipMinor, formatPlainAmount, getMinorDigits, parseMinorUnits, parseTipPercent } from '@/utils/money';
+import {
+  calculateTipMinor,
+  formatPlainAmount,
+  getMinorDigits,
+  parseMinorUnits,
+  parseTipPercent,
+} from '@/utils/money';
 
 interface TipFields {
   tipMode: 'preset' | 'percent' | 'amount';
@@ -31,29 +37,49 @@ export function parseAmountField(text: string, currency: string, locale: string)
   if (text.trim() === '') return { amountMinor: null };
   const amountMinor = parseMinorUnits(text, currency, locale);
   if (amountMinor !== null) return { amountMinor };
-  return { amountMinor, error: strings.validation.formatAmountExample(EXAMPLE_AMOUNT.toFixed(getMinorDigits(currency))) };
+  return {
+    amountMinor,
+    error: strings.validation.formatAmountExample(EXAMPLE_AMOUNT.toFixed(getMinorDigits(currency))),
+  };
 }
 
-export function parseTipField({ billText, tipMode, tipText, currency }: BillFields, locale: string): ParsedAmount {
-  if (tipMode === 'amount' || tipText.trim() === '') return parseAmountField(tipText, currency, locale);
+export function parseTipField(
+  { billText, tipMode, tipText, currency }: BillFields,
+  locale: string,
+): ParsedAmount {
+  if (tipMode === 'amount' || tipText.trim() === '')
+    return parseAmountField(tipText, currency, locale);
 
   const tipPercent = parseTipPercent(tipText);
   if (tipPercent === null) return { amountMinor: null, error: strings.validation.tipPercent };
   if (tipPercent === 0) return { amountMinor: 0 };
 
   const bill = parseAmountField(billText, currency, locale);
-  if (bill.amountMinor !== null) return { amountMinor: calculateTipMinor(bill.amountMinor, tipPercent) };
+  if (bill.amountMinor !== null)
+    return { amountMinor: calculateTipMinor(bill.amountMinor, tipPercent) };
   return { amountMinor: null, error: bill.error ? undefined : strings.validation.tipNeedsBill };
 }
 
 /** Selects the preset that gives exactly the stored tip, or else shows the tip as an amount. */
-export function selectTipFields({ billMinor, tipMinor, currency }: Pick<Visit, 'billMinor' | 'tipMinor' | 'currency'>, tipPresets: number[]): TipFields {
+export function selectTipFields(
+  { billMinor, tipMinor, currency }: Pick<Visit, 'billMinor' | 'tipMinor' | 'currency'>,
+  tipPresets: number[],
+): TipFields {
   if (tipMinor === null) return { tipMode: 'preset', tipText: '' };
-  const preset = tipPresets.find((percent) => calculateTipMinor(billMinor ?? 0, percent) === tipMinor);
-  return preset === undefined ? { tipMode: 'amount', tipText: formatPlainAmount(tipMinor, currency) } : { tipMode: 'preset', tipText: String(preset) };
+  const preset = tipPresets.find(
+    (percent) => calculateTipMinor(billMinor ?? 0, percent) === tipMinor,
+  );
+  return preset === undefined
+    ? { tipMode: 'amount', tipText: formatPlainAmount(tipMinor, currency) }
+    : { tipMode: 'preset', tipText: String(preset) };
 }
 
 /** Returns each person's share to the nearest minor unit, or null for a party of one or none. */
-export function calculateShareMinor(totalMinor: number | null, partySize: number | null): number | null {
-  return totalMinor !== null && partySize !== null && partySize > 1 ? Math.round(totalMinor / partySize) : null;
+export function calculateShareMinor(
+  totalMinor: number | null,
+  partySize: number | null,
+): number | null {
+  return totalMinor !== null && partySize !== null && partySize > 1
+    ? Math.round(totalMinor / partySize)
+    : null;
 }

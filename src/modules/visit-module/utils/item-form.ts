@@ -11,11 +11,31 @@ const MAX_SUGGESTION_COUNT = 12;
 
 /** Returns a blank item, or one that repeats `dish` with its flag and last price. */
 export function createItem(id: string, currency: string, dish?: Dish): ItemFormValues {
-  return { id, name: dish?.name ?? '', rating: null, notes: '', photo: null, prefilledFrom: null, ...getPrefilledFields(dish, currency) };
+  return {
+    id,
+    name: dish?.name ?? '',
+    rating: null,
+    notes: '',
+    photo: null,
+    prefilledFrom: null,
+    ...getPrefilledFields(dish, currency),
+  };
 }
 
-export function isBlankItem({ name, priceText, notes, rating, flag, photo }: ItemFormValues): boolean {
-  return `${name}${priceText}${notes}`.trim() === '' && rating === null && flag === 'none' && photo === null;
+export function isBlankItem({
+  name,
+  priceText,
+  notes,
+  rating,
+  flag,
+  photo,
+}: ItemFormValues): boolean {
+  return (
+    `${name}${priceText}${notes}`.trim() === '' &&
+    rating === null &&
+    flag === 'none' &&
+    photo === null
+  );
 }
 
 export function findDish(dishes: Dish[], name: string): Dish | undefined {
@@ -27,12 +47,22 @@ export function findDish(dishes: Dish[], name: string): Dish | undefined {
  * Returns the fields of `item` once it is named `name`. A known dish fills the fields that the
  * diner has not set, and typing on past its name ("Tea" to "Teacake") clears them again.
  */
-export function prefillByName(item: ItemFormValues, name: string, dishes: Dish[], currency: string): PrefilledFields & Pick<ItemFormValues, 'prefilledFrom'> {
+export function prefillByName(
+  item: ItemFormValues,
+  name: string,
+  dishes: Dish[],
+  currency: string,
+): PrefilledFields & Pick<ItemFormValues, 'prefilledFrom'> {
   const dish = findDish(dishes, name);
-  const oldFields = getPrefilledFields(dishes.find(({ nameKey }) => nameKey === item.prefilledFrom), currency);
+  const oldFields = getPrefilledFields(
+    dishes.find(({ nameKey }) => nameKey === item.prefilledFrom),
+    currency,
+  );
   const newFields = getPrefilledFields(dish, currency);
-  const selectValue = <Key extends keyof PrefilledFields>(key: Key): PrefilledFields[Key] => (item[key] === oldFields[key] ? newFields[key] : item[key]);
-  const wasSetByDiner = item.prefilledFrom === null && (item.flag !== 'none' || item.priceText !== '');
+  const selectValue = <Key extends keyof PrefilledFields>(key: Key): PrefilledFields[Key] =>
+    item[key] === oldFields[key] ? newFields[key] : item[key];
+  const wasSetByDiner =
+    item.prefilledFrom === null && (item.flag !== 'none' || item.priceText !== '');
 
   return {
     kind: selectValue('kind'),
@@ -53,5 +83,9 @@ export function suggestDishes(dishes: Dish[], searchText: string, excludedNames:
 function getPrefilledFields(dish: Dish | undefined, currency: string): PrefilledFields {
   if (!dish) return BLANK_FIELDS;
   const priceMinor = dish.lastPriceCurrency === currency ? dish.lastPriceMinor : null;
-  return { kind: dish.kind, flag: dish.flag, priceText: priceMinor === null ? '' : formatPlainAmount(priceMinor, currency) };
+  return {
+    kind: dish.kind,
+    flag: dish.flag,
+    priceText: priceMinor === null ? '' : formatPlainAmount(priceMinor, currency),
+  };
 }

@@ -15,5 +15,7 @@ export function createMenuText(placeName: string, dishes: Dish[]): string {
 }
 
 function formatDishLine({ name, averageRating }: Dish): string {
-  return averageRating === null ? `• ${name}` : `• ${name} (${text.formatRating(formatAverage(averageRating))})`;
+  return averageRating === null
+    ? `• ${name}`
+    : `• ${name} (${text.formatRating(formatAverage(averageRating))})`;
 }

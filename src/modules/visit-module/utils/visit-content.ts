@@ -19,6 +19,12 @@ export interface VisitContent extends z.output<typeof visitFieldsSchema> {
 }
 
 /** Returns the files of the visit's own photos, then those of its items. */
-export function listPhotoFileNames({ photos, items }: { photos: PhotoFile[]; items: { photo: PhotoFile | null }[] }): string[] {
+export function listPhotoFileNames({
+  photos,
+  items,
+}: {
+  photos: PhotoFile[];
+  items: { photo: PhotoFile | null }[];
+}): string[] {
   return [...photos, ...items.flatMap((item) => item.photo ?? [])].map((photo) => photo.fileName);
 }

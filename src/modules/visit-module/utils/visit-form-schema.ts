@@ -15,8 +15,14 @@ import type { ItemFormValues, VisitFormValues } from './visit-form-values';
  * Returns the schema that turns `values` into visit content. It depends on `values` because each
  * amount is read in the chosen currency. Items that were left blank are dropped.
  */
-export function createVisitFormSchema(values: VisitFormValues, locale: string, now: Date): z.ZodType<VisitContent, VisitFormValues> {
-  const amountSchema = createAmountSchema((text) => parseAmountField(text, values.currency, locale));
+export function createVisitFormSchema(
+  values: VisitFormValues,
+  locale: string,
+  now: Date,
+): z.ZodType<VisitContent, VisitFormValues> {
+  const amountSchema = createAmountSchema((text) =>
+    parseAmountField(text, values.currency, locale),
+  );
   const itemSchema = itemFieldsSchema
     .omit({ priceMinor: true })
     .extend({ priceText: amountSchema, photo: photoFileSchema.nullable() })
@@ -25,18 +31,33 @@ export function createVisitFormSchema(values: VisitFormValues, locale: string, n
   const schema = visitFieldsSchema
     .omit({ billMinor: true, tipMinor: true })
     .extend({
-      visitedAt: instantSchema.refine((visitedAt) => Date.parse(visitedAt) <= now.getTime() + DAY_MS, strings.validation.futureDate),
+      visitedAt: instantSchema.refine(
+        (visitedAt) => Date.parse(visitedAt) <= now.getTime() + DAY_MS,
+        strings.validation.futureDate,
+      ),
       billText: amountSchema,
       tipText: createAmountSchema(() => parseTipField(values, locale)),
       photos: z.array(photoFileSchema).max(MAX_PHOTOS_PER_VISIT, strings.photo.limit),
-      items: z.array(z.preprocess((item: ItemFormValues) => (isBlankItem(item) ? null : item), itemSchema.nullable())),
+      items: z.array(
+        z.preprocess(
+          (item: ItemFormValues) => (isBlankItem(item) ? null : item),
+          itemSchema.nullable(),
+        ),
+      ),
     })
-    .transform(({ billText, tipText, items, ...visit }): VisitContent => ({ ...visit, billMinor: billText, tipMinor: tipText, items: items.filter((item) => item !== null) }));
+    .transform(({ billText, tipText, items, ...visit }): VisitContent => ({
+      ...visit,
+      billMinor: billText,
+      tipMinor: tipText,
+      items: items.filter((item) => item !== null),
+    }));
   // The inferred input type is wider, since the record schemas also accept missing fields.
   return schema as z.ZodType<VisitContent> as z.ZodType<VisitContent, VisitFormValues>;
 }
 
-function createAmountSchema(parseText: (text: string) => ParsedAmount): z.ZodType<number | null, string> {
+function createAmountSchema(
+  parseText: (text: string) => ParsedAmount,
+): z.ZodType<number | null, string> {
   return z.string().transform((text, context) => {
     const { amountMinor, error } = parseText(text);
     if (error) context.addIssue({ code: 'custom', message: error });

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { MAX_PHOTOS_PER_VISIT } from '@/constants/limits';
-import { itemFieldsSchema, photoFileSchema, visitFieldsSchema, type PhotoFile } from '@/types/records';
+import {
+  itemFieldsSchema,
+  photoFileSchema,
+  visitFieldsSchema,
+  type PhotoFile,
+} from '@/types/records';
 import { getUtcOffsetMinutes, toInstant, type LocalTime } from '@/utils/dates';
 import { formatPlainAmount } from '@/utils/money';
 
@@ -18,16 +23,18 @@ const itemFormValuesSchema = itemFieldsSchema.omit({ priceMinor: true }).extend(
 });
 
 /** The editor's state as typed, valid or not. A draft stores it. */
-export const visitFormValuesSchema = visitFieldsSchema.omit({ billMinor: true, tipMinor: true }).extend({
-  utcOffsetMinutes: z.int(),
-  notes: z.string(),
-  billText: z.string(),
-  /** `tipText` is a percentage chosen by chip, a typed percentage or a typed amount. */
-  tipMode: z.enum(['preset', 'percent', 'amount']),
-  tipText: z.string(),
-  photos: z.array(photoFileSchema),
-  items: z.array(itemFormValuesSchema),
-});
+export const visitFormValuesSchema = visitFieldsSchema
+  .omit({ billMinor: true, tipMinor: true })
+  .extend({
+    utcOffsetMinutes: z.int(),
+    notes: z.string(),
+    billText: z.string(),
+    /** `tipText` is a percentage chosen by chip, a typed percentage or a typed amount. */
+    tipMode: z.enum(['preset', 'percent', 'amount']),
+    tipText: z.string(),
+    photos: z.array(photoFileSchema),
+    items: z.array(itemFormValuesSchema),
+  });
 
 export type VisitFormValues = z.output<typeof visitFormValuesSchema>;
 export type ItemFormValues = z.output<typeof itemFormValuesSchema>;
@@ -39,30 +46,53 @@ export interface PhotoOwner {
 }
 
 export function createBlankVisit(now: Date, currency: string): VisitContent {
-  return { ...visitFieldsSchema.parse({ visitedAt: now.toISOString(), currency }), photos: [], items: [] };
+  return {
+    ...visitFieldsSchema.parse({ visitedAt: now.toISOString(), currency }),
+    photos: [],
+    items: [],
+  };
 }
 
-export function toFormValues({ billMinor, tipMinor, items, ...visit }: VisitContent, tipPresets: number[]): VisitFormValues {
-  const formatAmountText = (amountMinor: number | null): string => (amountMinor === null ? '' : formatPlainAmount(amountMinor, visit.currency));
+export function toFormValues(
+  { billMinor, tipMinor, items, ...visit }: VisitContent,
+  tipPresets: number[],
+): VisitFormValues {
+  const formatAmountText = (amountMinor: number | null): string =>
+    amountMinor === null ? '' : formatPlainAmount(amountMinor, visit.currency);
   return visitFormValuesSchema.parse({
     ...visit,
     ...selectTipFields({ billMinor, tipMinor, currency: visit.currency }, tipPresets),
     utcOffsetMinutes: visit.utcOffsetMinutes ?? getUtcOffsetMinutes(new Date(visit.visitedAt)),
     notes: visit.notes ?? '',
     billText: formatAmountText(billMinor),
-    items: items.map((item) => ({ ...item, notes: item.notes ?? '', priceText: formatAmountText(item.priceMinor), prefilledFrom: null })),
+    items: items.map((item) => ({
+      ...item,
+      notes: item.notes ?? '',
+      priceText: formatAmountText(item.priceMinor),
+      prefilledFrom: null,
+    })),
   });
 }
 
 /** A visit in the phone's zone follows its daylight saving. One from elsewhere keeps its offset. */
-export function moveVisitTime({ visitedAt, utcOffsetMinutes }: VisitTime, localTime: LocalTime): VisitTime {
+export function moveVisitTime(
+  { visitedAt, utcOffsetMinutes }: VisitTime,
+  localTime: LocalTime,
+): VisitTime {
   const isInPhoneZone = utcOffsetMinutes === getUtcOffsetMinutes(new Date(visitedAt));
   const newOffset = isInPhoneZone ? getUtcOffsetMinutes(new Date(localTime)) : utcOffsetMinutes;
   return { visitedAt: toInstant(localTime, newOffset), utcOffsetMinutes: newOffset };
 }
 
-export function attachPhoto(values: VisitFormValues, { itemId }: PhotoOwner, photo: PhotoFile): VisitFormValues {
+export function attachPhoto(
+  values: VisitFormValues,
+  { itemId }: PhotoOwner,
+  photo: PhotoFile,
+): VisitFormValues {
   return itemId === null
     ? { ...values, photos: [...values.photos, photo].slice(0, MAX_PHOTOS_PER_VISIT) }
-    : { ...values, items: values.items.map((item) => (item.id === itemId ? { ...item, photo } : item)) };
+    : {
+        ...values,
+        items: values.items.map((item) => (item.id === itemId ? { ...item, photo } : item)),
+      };
 }

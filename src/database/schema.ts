@@ -59,8 +59,13 @@ CREATE TABLE visits (
     strftime('%Y-%m-%dT%H:%M', visitedAt, utcOffsetMinutes || ' minutes')
   ) STORED
 ) STRICT;
-CREATE INDEX visits_by_place ON visits (placeId, visitedAt, createdAt, id);
-CREATE INDEX visits_by_local_time ON visits (localTime, id);
+CREATE INDEX visits_by_place ON visits (placeId, visitedAt, createdAt, id, localTime);
+CREATE INDEX visits_by_local_time ON visits (
+  localTime, id,
+  -- These let Insights read a year from the index alone.
+  placeId, currency, billMinor, tipMinor, ratingFood, ratingService, ratingAtmosphere, ratingValue
+);
+CREATE INDEX visits_by_month ON visits (substr(localTime, 1, 7));
 CREATE INDEX visits_by_day_of_year ON visits (substr(localTime, 6, 5), localTime);
 CREATE INDEX visits_by_creation ON visits (createdAt);
 

@@ -1,6 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
+
+import { assertFreeSpace } from '@/utils/free-space';
 
 import { openFileReader, type FileReader } from './file-store';
 
@@ -8,7 +11,10 @@ export interface PickedDocument {
   name: string;
   /** Null when the provider reports no size. */
   size: number | null;
-  /** Call once. It can take as long as a copy of the file; closing the reader deletes that copy. */
+  /**
+   * Call once. On Android it copies the file, and throws `InsufficientSpaceError` if that does not
+   * fit. Closing the reader deletes the copy, as does picking another document.
+   */
   openReader(): Promise<FileReader>;
 }
 
@@ -19,28 +25,47 @@ export async function pickDocument(): Promise<PickedDocument | null> {
   const asset = assets?.[0];
   if (!asset) return null;
 
+  const copy = prepareCacheFile();
+  // iOS has copied the file already, to an inbox that `deleteAllCachedCopies` does not reach.
+  if (Platform.OS === 'ios') await new File(asset.uri).move(copy);
+
   return {
     name: asset.name,
     size: asset.size ?? null,
     async openReader() {
-      // iOS has made a private copy already.
-      const copy = Platform.OS === 'android' ? await copyToCache(asset.uri) : new File(asset.uri);
+      if (Platform.OS === 'android') await copyContent(asset, copy);
       const reader = openFileReader(copy);
       return {
         ...reader,
         async close() {
           await reader.close();
-          if (copy.exists) copy.delete();
+          deleteIfPresent(copy);
         },
       };
     },
   };
 }
 
-async function copyToCache(contentUri: string): Promise<File> {
+/** The name is fixed, so that a copy which was never closed occupies space only until the next pick. */
+function prepareCacheFile(): File {
   const directory = new Directory(Paths.cache, 'DocumentPicker');
   directory.create({ idempotent: true });
-  const copy = new File(directory, 'picked-document');
-  await new File(contentUri).copy(copy, { overwrite: true });
-  return copy;
+  const file = new File(directory, 'picked-document');
+  deleteIfPresent(file);
+  return file;
+}
+
+async function copyContent({ uri, size }: DocumentPickerAsset, copy: File): Promise<void> {
+  assertFreeSpace(size ?? 0, Paths.availableDiskSpace);
+  try {
+    // `File.copy` trusts the size of the descriptor, and copies nothing from a provider's pipe.
+    await copyAsync({ from: uri, to: copy.uri });
+  } catch (error) {
+    deleteIfPresent(copy);
+    throw error;
+  }
+}
+
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
 }

@@ -81,10 +81,14 @@ function createFileDirectory(directory: Directory): FileDirectory {
   const directoryUri = directory.uri.replace(/\/?$/, '/');
   const getUri = (fileName: string): string => directoryUri + encodeURIComponent(fileName);
 
-  function createFile(fileName: string): File {
+  async function openWriter(fileName: string): Promise<FileWriter> {
     const file = new File(getUri(fileName));
     file.create({ intermediates: true, overwrite: true });
-    return file;
+    const handle = file.open(FileMode.WriteOnly);
+    return {
+      appendBytes: async (bytes) => handle.writeBytes(bytes),
+      close: async () => handle.close(),
+    };
   }
 
   return {
@@ -99,14 +103,16 @@ function createFileDirectory(directory: Directory): FileDirectory {
       return info.exists ? info.size : 0;
     },
     readBytes: (fileName) => new File(getUri(fileName)).bytes(),
-    writeBytes: async (fileName, bytes) => createFile(fileName).write(bytes),
-    async openWriter(fileName) {
-      const handle = createFile(fileName).open(FileMode.WriteOnly);
-      return {
-        appendBytes: async (bytes) => handle.writeBytes(bytes),
-        close: async () => handle.close(),
-      };
+    // On Android, `File.write` ignores a short write, so a full disk would truncate the file silently.
+    async writeBytes(fileName, bytes) {
+      const writer = await openWriter(fileName);
+      try {
+        await writer.appendBytes(bytes);
+      } finally {
+        await writer.close();
+      }
     },
+    openWriter,
     deleteFile: (fileName) => deleteAsync(getUri(fileName), { idempotent: true }),
   };
 }

@@ -28,7 +28,12 @@ export const sharing: Sharing = {
 };
 
 async function saveToDirectory({ uri }: SharedFile): Promise<boolean> {
-  const directory = await Directory.pickDirectoryAsync();
+  const directory = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  });
+  if (!directory) return false;
+  // It rejects, and overwrites nothing, if the directory has a file of that name.
   await new File(uri).copy(directory);
   return true;
 }

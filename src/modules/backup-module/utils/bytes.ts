@@ -1,0 +1,17 @@
+export function countBytes(chunks: Uint8Array[]): number {
+  return chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
+}
+
+export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(countBytes(chunks));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+export function encodeText(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}

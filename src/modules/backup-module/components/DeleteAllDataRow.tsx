@@ -1,5 +1,72 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-export function DeleteAllDataRow(): ReactElement | null {
-  return null;
+import { ActionRow } from '@/components/ActionRow';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { TextField } from '@/components/TextField';
+import { strings } from '@/constants/translations/en';
+import { useFeedback } from '@/context/feedback';
+import { useDiaryWrite } from '@/hooks/useDiaryWrite';
+
+import { eraseAllData } from '../services/erase-service';
+
+export function DeleteAllDataRow(): ReactElement {
+  const { showToast } = useFeedback();
+  const { isWriting, runWrite } = useDiaryWrite();
+  const [isVisible, setIsVisible] = useState(false);
+  const [typedText, setTypedText] = useState('');
+  const [hasFailed, setHasFailed] = useState(false);
+  const text = strings.backup.erase;
+
+  function openDialog(): void {
+    setTypedText('');
+    setHasFailed(false);
+    setIsVisible(true);
+  }
+
+  function closeDialog(): void {
+    if (!isWriting) setIsVisible(false);
+  }
+
+  // A failure is shown in the dialog, which would cover a toast.
+  function eraseData(): Promise<void> {
+    return runWrite(
+      (runtime) => Promise.allSettled([eraseAllData(runtime, runtime.locale.regionCurrency)]),
+      ([{ status }]) => {
+        if (status === 'rejected') return setHasFailed(true);
+        setIsVisible(false);
+        showToast(text.done);
+      },
+    );
+  }
+
+  return (
+    <>
+      <ActionRow isDestructive icon="delete-forever" title={text.row} onPress={openDialog} />
+      <Dialog title={text.title} message={text.message} isVisible={isVisible} onClose={closeDialog}>
+        <TextField
+          label={text.inputLabel}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          editable={!isWriting}
+          value={typedText}
+          error={hasFailed ? text.failed : undefined}
+          onChangeText={setTypedText}
+        />
+        <Button
+          variant="destructive"
+          label={text.action}
+          isBusy={isWriting}
+          isDisabled={typedText.trim() !== text.keyword}
+          onPress={eraseData}
+        />
+        <Button
+          variant="text"
+          label={strings.common.cancel}
+          isDisabled={isWriting}
+          onPress={closeDialog}
+        />
+      </Dialog>
+    </>
+  );
 }

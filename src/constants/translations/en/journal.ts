@@ -36,8 +36,7 @@ export const journal = {
   dishes: {
     all: 'All',
     kinds: { dish: 'Food', drink: 'Drinks' },
-    formatOrderCount: (count: number) =>
-      count === 1 ? 'Ordered once' : `Ordered ${formatCount(count, 'time')}`,
+    formatOrderCount: (count: number) => (count === 1 ? 'Once' : formatCount(count, 'time')),
     noMatchTitle: 'Nothing matches',
     noMatchMessage: 'No dish or drink fits these filters yet.',
     clearFilters: 'Show everything',

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AverageRating } from '@/components/AverageRating';
+import { Card } from '@/components/Card';
 import { GroupHeading } from '@/components/GroupHeading';
 import { Touchable } from '@/components/Touchable';
-import { RADIUS, SPACE } from '@/constants/sizes';
+import { SPACE } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
 import { usePalette } from '@/context/preferences';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
@@ -29,8 +30,8 @@ export function AnniversaryCard(): ReactElement | null {
   if (!visits?.length) return null;
 
   return (
-    <View style={[styles.card, { backgroundColor: palette.ideaTint }]}>
-      <View style={styles.heading}>
+    <Card isFlush style={styles.card}>
+      <View style={[styles.heading, { backgroundColor: palette.ideaTint }]}>
         <GroupHeading icon="history" tone="idea" title={text.onThisDay} />
       </View>
       {visits.map((visit) => {
@@ -53,11 +54,11 @@ export function AnniversaryCard(): ReactElement | null {
           </Touchable>
         );
       })}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACE.md, borderRadius: RADIUS.card },
-  heading: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.sm, marginBottom: -SPACE.xs },
+  card: { marginBottom: SPACE.md },
+  heading: { padding: SPACE.sm, paddingTop: SPACE.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -22,16 +22,20 @@ const FIGURE_ICONS: Record<HeadlineFigure['id'], { icon: IconName; tone: Tone }>
   averageTip: { icon: 'volunteer-activism', tone: 'idea' },
 };
 
+const NARROW_WINDOW_WIDTH = 360;
+
 /** Two tiles a row. A tile whose text needs more than half the width takes the whole row. */
 export function FigureTiles({ figures }: FigureTilesProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const minWidth = Math.floor((width - 2 * SPACE.lg - SPACE.md) / 2);
   return (
     <Stack gap="md">
       {[figures.slice(0, 2), figures.slice(2)].map((rowFigures, rowIndex) => (
         <Stack key={rowIndex} isRow isWrapping gap="md">
           {rowFigures.map(({ id, label, value }) => (
-            <Card key={id} style={styles.tile}>
+            <Card key={id} style={[styles.tile, { minWidth }]}>
               <Stack isRow gap="sm" accessible aria-label={`${label}: ${value}`}>
-                <IconTile {...FIGURE_ICONS[id]} size={36} />
+                <IconTile {...FIGURE_ICONS[id]} size={width < NARROW_WINDOW_WIDTH ? 28 : 36} />
                 <Stack style={styles.text}>
                   <AppText variant="amount">{value}</AppText>
                   <AppText variant="caption" color="mutedText">
@@ -48,6 +52,6 @@ export function FigureTiles({ figures }: FigureTilesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', padding: SPACE.md, paddingRight: 0 },
+  tile: { flexGrow: 1, maxWidth: '100%', padding: SPACE.md, paddingRight: 0 },
   text: { flexShrink: 1, paddingRight: SPACE.xs },
 });

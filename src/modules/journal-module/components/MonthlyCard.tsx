@@ -97,6 +97,6 @@ function MonthlyList({ series }: { series: MonthlySeries }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  heading: { gap: 0, paddingTop: SPACE.sm, paddingLeft: SPACE.lg },
   list: { padding: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
-import { G, Rect, Text as SvgText } from 'react-native-svg';
+import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { SPACE, TYPOGRAPHY } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
@@ -38,8 +38,13 @@ export function MonthlyChart({ series }: MonthlyChartProps): ReactElement {
     .map(({ month, value }) => `${month} ${formatValue(value)}`);
 
   function renderBar({ bar }: BarChartRenderBarProps): ReactElement {
-    if (bar.seriesKey === 'remainder') return <G />;
     const isHighlighted = bar.dataIndex === highlightedIndex;
+    const centerX = bar.x + bar.width / 2;
+    if (bar.seriesKey === 'remainder') {
+      // The line joins the highlighted bar to its label.
+      const stroke = isHighlighted ? palette.gold : 'none';
+      return <Line x1={centerX} x2={centerX} y1={bar.y} y2={bar.y + bar.height} stroke={stroke} />;
+    }
     const plainColor = bar.value > 0 ? palette.link : palette.border;
     const height = Math.max(bar.height, MIN_BAR_HEIGHT);
     const label = formatValue(bar.value);
@@ -56,7 +61,7 @@ export function MonthlyChart({ series }: MonthlyChartProps): ReactElement {
         />
         {isHighlighted && (
           <SvgText
-            x={Math.min(Math.max(bar.x + bar.width / 2, labelInset), width - labelInset)}
+            x={Math.min(Math.max(centerX, labelInset), width - labelInset)}
             y={LABEL_BASELINE_Y}
             textAnchor="middle"
             fill={palette.text}

@@ -29,6 +29,7 @@ interface ListRow {
 }
 
 const text = strings.journal.insights;
+const DISHES_PER_ROW = 3;
 const MAX_BAR_HEIGHT_PX = 160;
 
 /** The ribbon and fork of the app icon. */
@@ -74,9 +75,11 @@ function renderBestDishes({ insights, dishPhotoUris }: YearReport): Markup | nul
   const dishes = insights.bestDishes.map((dish, index) =>
     renderDish(dish, index + 1, dishPhotoUris[index]),
   );
+  // One grid a row lets a page break fall between the rows.
+  const rows = [dishes.slice(0, DISHES_PER_ROW), dishes.slice(DISHES_PER_ROW)];
   return html`<section>
     <h2>${text.bestDishes}</h2>
-    <div class="grid dishes">${dishes}</div>
+    ${rows.map((row) => row.length > 0 && html`<div class="grid dishes unbroken">${row}</div>`)}
   </section>`;
 }
 
@@ -105,7 +108,7 @@ function renderChart({ insights, locale }: YearReport): Markup {
       <small>${strings.dates.shortMonths[index] ?? ''}</small>
     </div>`;
   });
-  return html`<section>
+  return html`<section class="unbroken">
     <h2>${title}</h2>
     <div class="chart">${columns}</div>
   </section>`;
@@ -134,11 +137,11 @@ function renderLists({ insights, bestPlaces, locale }: YearReport): Markup {
     title: CURRENCY_NAMES[currency] ?? currency,
     value: formatMoney(totalMinor, currency, locale),
   }));
-  return html`<div class="columns">
+  return html`<div class="columns unbroken">
       ${renderList(text.report.bestPlaces, bestPlaceRows)}
       ${renderList(text.report.mostVisited, topPlaceRows)}
     </div>
-    <div class="columns">
+    <div class="columns unbroken">
       ${renderList(text.topCuisines, cuisineRows)}
       ${renderList(text.spendingByCurrency, spendingRows)}
     </div>`;

@@ -10,7 +10,8 @@ import { html } from './markup';
 export const YEAR_REPORT_STYLES = html`<style>
   * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { color: ${palette.text}; font: 13px/1.35 Inter, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
-  section, footer { margin-top: 22px; break-inside: avoid; page-break-inside: avoid; }
+  section, footer { margin-top: 22px; }
+  .unbroken { break-inside: avoid; page-break-inside: avoid; }
   h2 { margin-bottom: 10px; color: ${palette.navy}; font-size: 17px; }
   strong, small { display: block; }
   small { color: ${palette.mutedText}; font-size: 12px; }
@@ -27,10 +28,10 @@ export const YEAR_REPORT_STYLES = html`<style>
   .figures div { padding: 14px 16px; border-radius: 14px; background: ${palette.background}; }
   .figures strong { color: ${palette.navy}; font-size: 24px; white-space: nowrap; }
 
-  .dishes { grid-template-columns: repeat(3, minmax(0, 1fr)); }
+  .dishes { grid-template-columns: repeat(3, minmax(0, 1fr)); margin-top: 12px; }
   .dish { position: relative; overflow: hidden; border: 1px solid ${palette.border}; border-radius: 14px; }
-  .dish .photo { display: block; width: 100%; height: 208px; object-fit: cover; }
-  .dish div.photo { color: ${palette.link}; background: ${palette.linkTint}; font-size: 56px; font-weight: 700; line-height: 208px; text-align: center; }
+  .dish .photo { display: grid; place-items: center; width: 100%; aspect-ratio: 1.1; object-fit: cover; }
+  .dish div.photo { color: ${palette.link}; background: ${palette.linkTint}; font-size: 56px; font-weight: 700; }
   .dish .rating { position: absolute; top: 10px; left: 10px; padding: 3px 8px; border-radius: 8px; color: ${palette.navy}; background: ${palette.gold}; font-size: 12px; font-weight: 700; }
   .dish p { padding: 10px 12px 12px; }
   .dish strong { font-size: 14px; }
@@ -42,7 +43,7 @@ export const YEAR_REPORT_STYLES = html`<style>
   .chart .peak { background: ${palette.gold}; }
   .chart .zero { background: ${palette.border}; }
 
-  .columns { display: flex; gap: 28px; break-inside: avoid; page-break-inside: avoid; }
+  .columns { display: flex; gap: 28px; }
   .columns section { flex: 1; min-width: 0; }
   li { display: flex; align-items: center; gap: 10px; padding: 9px 0; border-top: 1px solid ${palette.border}; }
   li p { flex: 1; min-height: 24px; align-content: center; }

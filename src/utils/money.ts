@@ -26,7 +26,8 @@ export function parseMinorUnits(text: string, currency: string, locale: string):
   const minorDigits = getMinorDigits(currency);
   const amountText = normalizeDigits(text)
     .toUpperCase()
-    .replace(currency, '')
+    .trim()
+    .replace(new RegExp(`^${currency}|${currency}$`), '')
     .trim()
     .replace(CURRENCY_SYMBOL, '')
     .trim();
@@ -46,7 +47,7 @@ export function parseMinorUnits(text: string, currency: string, locale: string):
 
 /** Returns the percentage from 0 to 100 in `text`, which may carry a percent sign; otherwise null. */
 export function parseTipPercent(text: string): number | null {
-  const percent = parseDecimal(text.replace('%', ''));
+  const percent = parseDecimal(text.trim().replace(/^[%％٪]|[%％٪]$/, ''));
   return percent !== null && percent >= 0 && percent <= 100 ? percent : null;
 }
 

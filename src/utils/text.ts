@@ -1,5 +1,5 @@
 const PRINTABLE_ASCII = /^[ -~]*$/;
-const APOSTROPHES = /['’‘ʼʻ`´]/g;
+const APOSTROPHES = /['’‘ʼʻ`´＇]/g;
 const LATIN_LETTER_WITH_ACCENTS = /([a-zæø])[\u0300-\u036f]+/g;
 
 /** Letters that Unicode normalization does not decompose into a base letter and an accent. */

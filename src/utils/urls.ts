@@ -1,4 +1,5 @@
 import { getCoordinates, type OptionalCoordinates } from './distance';
+import { normalizeDigits } from './number';
 
 export interface Destination extends OptionalCoordinates {
   name: string;
@@ -8,7 +9,9 @@ export interface Destination extends OptionalCoordinates {
 
 /** A colon before digits introduces a port, as in "example.com:8080", and not a scheme. */
 const URL_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+([/?#]|$))/i;
-const WEB_URL = /^https?:\/\/[^\s/?#:@.]+(\.[^\s/?#:@.]+)+\.?(:\d+)?([/?#]\S*)?$/i;
+/** The host needs a dot. A number such as "4.5" or "555.0100" is not a host. */
+const WEB_URL =
+  /^https?:\/\/(?!\d+(\.\d+){1,2}$)[^\s/?#:@.,;]+(\.[^\s/?#:@.,;]+)+\.?(:\d+)?([/?#]\S*)?$/i;
 
 /** Returns `text` as an http(s) URL, adding "https://" if it has no scheme; otherwise null. */
 export function normalizeWebUrl(text: string): string | null {
@@ -30,6 +33,7 @@ export function createDirectionsUrl(destination: Destination, platform: string):
 
 /** Drops the "(0)" of "+44 (0)20 …", which is not dialled after a country code. */
 export function createPhoneUrl(phone: string): string {
-  const dialledText = phone.startsWith('+') ? phone.replace('(0)', '') : phone;
+  const asciiText = normalizeDigits(phone);
+  const dialledText = asciiText.startsWith('+') ? asciiText.replace('(0)', '') : asciiText;
   return `tel:${dialledText.replace(/\s*(ext\.?|x)\s*(?=\d)/i, ',').replace(/[^\d+,]/g, '')}`;
 }

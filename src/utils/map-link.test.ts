@@ -41,6 +41,7 @@ describe('parseMapLink', () => {
     ['a latitude out of range', 'https://maps.google.com/?q=95,10'],
     ['the position 0,0', 'geo:0,0'],
     ['a name that is not UTF-8', 'https://maps.google.com/?q=Caf%E9'],
+    ['a path that is not UTF-8', 'https://www.google.com/maps/place/Caf%E9'],
     ['a position as the title', "https://www.google.com/maps/place/51%C2%B030'26.0%22N+0%C2%B007"],
   ])('takes no field from %s', (_description, link) => {
     expect(parseMapLink(link)).toStrictEqual({});
@@ -52,6 +53,7 @@ describe('parseMapLink', () => {
     'https://harbournoodle.example/maps?q=1,2',
     'https://www.google.com/search?q=noodles',
     'https://maps.google.com.example.org/?q=1,2',
+    'https://maps.google.com@example.org/?q=1,2',
     'javascript:alert(1)',
   ])('returns null for "%s"', (text) => {
     expect(parseMapLink(text)).toBeNull();

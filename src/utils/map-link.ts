@@ -11,6 +11,16 @@ export interface MapLinkFields {
   externalId?: string;
 }
 
+interface UrlParts {
+  href: string;
+  /** Without "www."; undefined for a geo: link. */
+  host?: string;
+  path: string;
+  searchParams: URLSearchParams;
+  hash: string;
+}
+
+const URL_PARTS = /^(?:geo:|https?:\/\/(?:www\.)?([^/?#]*))([^?#]*)([^#]*)(.*)/i;
 /** Parentheses must be paired, and may hold spaces: "geo:0,0?q=1,2(Bar Almendra)". */
 const URL_IN_TEXT = /\b(https?:\/\/|geo:(?=[-+.\d]))(\([^()\n]*\)|[^\s<>"“”()。、])+/i;
 const TRAILING_PUNCTUATION = /[.,;:!?'’]{1,3}$/;
@@ -36,11 +46,11 @@ export function findUrl(text: string): string | null {
  * OpenStreetMap or geo: link, and an empty object for one that holds nothing, such as a short link.
  */
 export function parseMapLink(text: string): MapLinkFields | null {
-  const url = parseUrl(findUrl(text) ?? normalizeWebUrl(text) ?? '');
+  const url = splitUrl(findUrl(text) ?? normalizeWebUrl(text) ?? '');
   if (!url) return null;
-  if (url.protocol === 'geo:') return parseGeoUrl(url);
+  if (url.host === undefined) return parseGeoUrl(url);
 
-  const hostAndPath = url.hostname.toLowerCase().replace(/^www\./, '') + url.pathname;
+  const hostAndPath = url.host.toLowerCase() + (url.path || '/');
   if (GOOGLE_MAPS_URL.test(hostAndPath)) return parseGoogleUrl(url);
   if (APPLE_MAPS_URL.test(hostAndPath)) return parseAppleUrl(url);
   if (OPEN_STREET_MAP_URL.test(hostAndPath)) return parseOpenStreetMapUrl(url);
@@ -55,18 +65,18 @@ export function parseCoordinates(latText: string, lngText: string): Coordinates 
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
 
-function parseUrl(text: string): URL | null {
-  try {
-    return new URL(text);
-  } catch {
-    return null;
-  }
+/** The `URL` polyfill on phones would triple the time of an import. */
+function splitUrl(href: string): UrlParts | null {
+  const match = URL_PARTS.exec(href);
+  if (!match) return null;
+  const [, host, path = '', query = '', hash = ''] = match;
+  return { href, host, path, searchParams: new URLSearchParams(query), hash };
 }
 
 /** "@lat,lng" and "ll" are ignored: they are the centre of the viewport and not the place. */
-function parseGoogleUrl(url: URL): MapLinkFields {
+function parseGoogleUrl(url: UrlParts): MapLinkFields {
   const [, pathType, pathSegment = ''] =
-    /^\/maps\/(place|search)\/(?!@|data=)([^/]*)/.exec(url.pathname) ?? [];
+    /^\/maps\/(place|search)\/(?!@|data=)([^/]*)/.exec(url.path) ?? [];
   const pathText = decodePathSegment(pathSegment);
   const query = readParameter(url.searchParams, 'q', 'query', 'destination', 'daddr');
   // A link can describe several places, of which the last is the selected one.
@@ -80,14 +90,14 @@ function parseGoogleUrl(url: URL): MapLinkFields {
 }
 
 /** `cid=N` and the hexadecimal B of "0xA:0xB" are the same 64-bit id, which overflows a number. */
-function readGoogleId(url: URL): string | null {
+function readGoogleId(url: UrlParts): string | null {
   const [, hexadecimalId] = findLastMatch(url.href, /0x[\da-f]+(?::|%3A)(0x[\da-f]{1,16})\b/gi);
   const decimalId = /^\d{1,20}$/.exec(readParameter(url.searchParams, 'cid'))?.[0];
   const id = BigInt(decimalId ?? hexadecimalId ?? 0);
   return id === 0n ? null : `google:${id}`;
 }
 
-function parseAppleUrl({ searchParams }: URL): MapLinkFields {
+function parseAppleUrl({ searchParams }: UrlParts): MapLinkFields {
   const address = readParameter(searchParams, 'address');
   return {
     ...parseLabel(readParameter(searchParams, 'name', 'q', 'daddr')),
@@ -96,7 +106,7 @@ function parseAppleUrl({ searchParams }: URL): MapLinkFields {
   };
 }
 
-function parseOpenStreetMapUrl({ searchParams, hash }: URL): MapLinkFields {
+function parseOpenStreetMapUrl({ searchParams, hash }: UrlParts): MapLinkFields {
   const [, lat = '', lng = ''] = /map=[\d.]+\/([-\d.]+)\/([-\d.]+)/.exec(hash) ?? [];
   return {
     ...parseCoordinates(lat, lng),
@@ -104,8 +114,8 @@ function parseOpenStreetMapUrl({ searchParams, hash }: URL): MapLinkFields {
   };
 }
 
-function parseGeoUrl({ pathname, searchParams }: URL): MapLinkFields {
-  return { ...parseCoordinateList(pathname), ...parseQuery(readParameter(searchParams, 'q')) };
+function parseGeoUrl({ path, searchParams }: UrlParts): MapLinkFields {
+  return { ...parseCoordinateList(path), ...parseQuery(readParameter(searchParams, 'q')) };
 }
 
 /** Reads "lat,lng", which an altitude or geo: parameters can follow. */
@@ -140,9 +150,13 @@ function readParameter(parameters: URLSearchParams, ...names: string[]): string 
   return values.find((value) => value && !value.includes('\ufffd')) ?? '';
 }
 
-/** Google encodes a path segment like a query value, with "+" for a space. */
+/** Google writes "+" for a space. A segment that is not UTF-8 gives an empty text. */
 function decodePathSegment(segment: string): string {
-  return readParameter(new URLSearchParams(`value=${segment.replaceAll('&', '%26')}`), 'value');
+  try {
+    return decodeURIComponent(segment.replaceAll('+', ' ')).trim();
+  } catch {
+    return '';
+  }
 }
 
 function findLastMatch(text: string, pattern: RegExp): string[] {

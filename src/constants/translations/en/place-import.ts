@@ -6,7 +6,7 @@ export const placeImport = {
   title: 'Import places',
   guide: {
     title: 'Bring your saved places',
-    message: 'You choose which ones to add. The file never leaves this phone.',
+    message: 'The file never leaves this phone.',
     sourceLabel: 'Where your places are',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
@@ -56,7 +56,7 @@ export const placeImport = {
     notUtf8: {
       title: "That file isn't UTF-8 text",
       message:
-        'Its names would come out garbled. Open it in your spreadsheet app, save it as “CSV UTF-8” and choose that file.',
+        'Its names would be garbled. Open it in a spreadsheet app, save it as “CSV UTF-8” and choose that file.',
     },
     noNameColumn: {
       title: 'That file has no name column',
@@ -64,7 +64,7 @@ export const placeImport = {
     },
     invalidJson: {
       title: 'That JSON file is damaged',
-      message: 'It may have been cut short. Download or export it again.',
+      message: 'It may have been cut short or edited. Download or export it again.',
     },
     noPlaces: {
       title: 'That file has no places in it',
@@ -111,11 +111,12 @@ export const placeImport = {
     formatSavedAs: (name: string) => `Saved as ${name}`,
     formatAdd: (count: number) =>
       count === 0 ? 'Select places to add' : `Add ${formatCount(count, 'place')}`,
-    formatUnnamedLeft: (count: number) => `${formatCount(count, 'place')} with no name left out`,
+    formatUnnamedLeft: (count: number) =>
+      `${formatCount(count, 'more place needs', 'more places need')} a name first`,
     warnings: {
-      name: 'Name shortened. The full name is in its notes.',
-      position: "Couldn't read the position. It is kept in the notes.",
-      link: "Couldn't use a link. It is kept in the notes.",
+      name: 'Name shortened; kept whole in notes.',
+      position: 'Position unclear; kept in notes.',
+      link: 'Link unclear; kept in notes.',
     },
     formatRow: (rowNumber: number) => `Row ${rowNumber}`,
     formatRepeat: (rowNumber: number) => `Same place as row ${rowNumber}, which gets its notes.`,

@@ -38,6 +38,14 @@ test.each([
   expect(parsePlaceFile(text)).toStrictEqual(parsePlaceFile(CLEAN_FILE));
 });
 
+test('does not count trailing empty rows toward the row limit', () => {
+  expect(parseNames(CLEAN_FILE + ',,,\n'.repeat(30_000))).toEqual(['Café Linde']);
+});
+
+test('reads every row of a file at the row limit', () => {
+  expect(parsePlaceFile(`Name\n${'"Nove"\n'.repeat(20_000)}`).skippedRows).toHaveLength(19_999);
+});
+
 test('keeps the commas in a file of one column', () => {
   expect(parseNames('Name\nSalt, Fat & Co')).toEqual(['Salt, Fat & Co']);
 });
@@ -68,6 +76,7 @@ test.each([
     'List\nName,Notes\nNove,\nLinde,"good\nZinc,',
     'Row 4 has a stray quotation',
   ],
+  ['more than 20,000 quoted rows', `Name\n${'"Nove"\n'.repeat(20_005)}`, 'The limit is 20,000'],
   ['more than 20,000 rows', `Name\n${'Nove\n'.repeat(20_001)}`, 'The limit is 20,000 rows'],
 ])('refuses a file with %s', (_description, text, message) => {
   expect(() => parsePlaceFile(text)).toThrow(message);

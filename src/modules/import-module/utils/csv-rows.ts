@@ -2,7 +2,7 @@ import { parse, type ParseResult } from 'papaparse';
 
 import { strings } from '@/constants/translations/en';
 
-import { PlaceFileError } from './place-file-error';
+import { checkRowCount, MAX_ROW_COUNT, PlaceFileError } from './place-file-error';
 import { identifyColumn, type SourceRow } from './source-row';
 
 /** Tab is first, so that the names in a file of one column can hold commas. */
@@ -21,7 +21,10 @@ interface HeaderLocation {
 export function readCsvRows(text: string): SourceRow[] {
   const lines = text.split(/\r\n|\r|\n/);
   const { lineIndex, delimiter } = findHeader(lines);
-  const { data, errors } = parseCsv(lines.slice(lineIndex).join('\n'), delimiter);
+  // A spreadsheet can write up to a million empty rows after the last one in use.
+  const tableLines = lines.slice(lineIndex, lines.findLastIndex(hasContent) + 1);
+  const { data, errors } = parseCsv(tableLines.join('\n'), delimiter);
+  checkRowCount(data.length - 1);
   const [quoteError] = errors;
   if (quoteError) {
     const rowNumber = lineIndex + (quoteError.row ?? 0) + 1;
@@ -45,9 +48,13 @@ export function readCsvRows(text: string): SourceRow[] {
   return rows;
 }
 
+function hasContent(line: string): boolean {
+  return /[^\s,;|]/.test(line);
+}
+
 /** Tries each delimiter on each line, since papaparse's own guess is misled by title rows. */
 function findHeader(lines: string[]): HeaderLocation {
-  const firstIndex = lines.findIndex((line) => /[^\s,;|]/.test(line));
+  const firstIndex = lines.findIndex(hasContent);
   if (firstIndex === -1) throw new PlaceFileError(strings.placeImport.errors.noPlaces);
 
   let best: (HeaderLocation & { score: number }) | undefined;
@@ -81,5 +88,7 @@ function parseCsv(text: string, delimiter: string): ParseResult<string[]> {
   return parse<string[]>(text.replace(spaceBeforeQuote, `${delimiter}"`), {
     delimiter,
     newline: '\n',
+    // Stops after the header and the first row past the limit.
+    preview: MAX_ROW_COUNT + 2,
   });
 }

@@ -1,6 +1,6 @@
 import { strings } from '@/constants/translations/en';
 
-import { PlaceFileError } from './place-file-error';
+import { checkRowCount, PlaceFileError } from './place-file-error';
 import { identifyColumn, type Column, type SourceRow } from './source-row';
 
 type JsonObject = Record<string, unknown>;
@@ -22,7 +22,9 @@ export function readGeoJsonRows(text: string): SourceRow[] {
     return column;
   }
 
-  return readFeatures(text).map((feature, index) => {
+  const features = readFeatures(text);
+  checkRowCount(features.length);
+  return features.map((feature, index) => {
     const properties = flattenProperties(toObject(toObject(feature).properties));
     const propertyCells = Object.entries(properties)
       .map(([key, value]) => ({ column: getColumn(key), value: formatValue(value) }))

@@ -58,6 +58,10 @@ test.each([
   expect(createPlace(values)).toStrictEqual({ ...NOVE, notes, warnings: ['position'] });
 });
 
+test.each(['-', 'N/A', '?', '```'])('takes the placeholder %s as an empty cell', (value) => {
+  expect(createPlace({ Cuisine: value, Website: value, Lat: value })).toStrictEqual(NOVE);
+});
+
 test('takes 0,0 as no position', () => {
   expect(createPlace({ Lat: '0', Lng: '0.0' })).toStrictEqual(NOVE);
 });

@@ -29,6 +29,8 @@ interface Draft {
   warnings: Set<ImportWarning>;
 }
 
+/** An empty cell, a placeholder such as "-" or "n/a", or a ruled line. */
+const BLANK_VALUE = /^([-–—_=`?]*|n\/a)$/i;
 const VISITED_VALUE = /^(visited|been|yes|y|true|1|x|✓|✔\ufe0f?|✅|ja|oui|si)$/;
 const IDEA_VALUE = /^(idea|to try|want to go|not visited|not yet|no|n|false|0|nein|non)$/;
 /** Mapstr's icons for places that serve food or drink. */
@@ -67,7 +69,7 @@ function createDraft(row: SourceRow): Draft {
   const draft: Draft = { cells: {}, noteLines: [], warnings: new Set() };
   const filledCells = row.cells
     .map(({ column, value }) => ({ column, value: cleanValue(value, column.field === 'notes') }))
-    .filter(({ value }) => value !== '');
+    .filter(({ value }) => !BLANK_VALUE.test(value));
 
   for (const cell of filledCells) {
     const { field, rank } = cell.column;

@@ -1,3 +1,5 @@
+import { strings } from '@/constants/translations/en';
+
 export const MAX_FILE_SIZE_MB = 10;
 export const MAX_ROW_COUNT = 20_000;
 
@@ -14,5 +16,11 @@ export class PlaceFileError extends Error {
     super(`${problem.title}. ${problem.message}`);
     this.name = 'PlaceFileError';
     this.problem = problem;
+  }
+}
+
+export function checkRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new PlaceFileError(strings.placeImport.errors.formatTooManyRows(MAX_ROW_COUNT));
   }
 }

@@ -156,6 +156,11 @@ describe('GeoJSON', () => {
     ]);
   });
 
+  test('refuses a file that starts with a comment as damaged JSON', () => {
+    const text = `// My places\n${readImportFixture('reviews.json')}`;
+    expect(() => parsePlaceFile(text)).toThrow('That JSON file is damaged');
+  });
+
   test('refuses a truncated file', () => {
     const text = readImportFixture('reviews.json').slice(0, 300);
     expect(() => parsePlaceFile(text)).toThrow('That JSON file is damaged');

@@ -1,9 +1,6 @@
-import { strings } from '@/constants/translations/en';
-
 import { readCsvRows } from './csv-rows';
 import { readGeoJsonRows } from './geojson-rows';
 import { createImportedPlace, type ImportedPlace } from './imported-place';
-import { MAX_ROW_COUNT, PlaceFileError } from './place-file-error';
 import { createPlaceCollector } from './repeated-places';
 
 export type SkippedRow = { rowNumber: number; name: string } & (
@@ -15,8 +12,8 @@ export interface ParsedPlaceFile {
   skippedRows: SkippedRow[];
 }
 
-/** A CSV title such as "[Draft] Lunch spots" does not match. */
-const JSON_START = /^(\{\s*("|\}|$)|\[\s*[{\]])/;
+/** Also matches GeoJSON after stray text, but not a CSV title such as "[Draft] Lunch spots". */
+const JSON_TEXT = /^\{\s*("|\}|$)|^\[\s*[{\]]|"features"\s*:\s*\[/;
 
 /**
  * Reads the text of a GeoJSON or CSV file. Every data row ends up in one of the two lists.
@@ -25,10 +22,7 @@ const JSON_START = /^(\{\s*("|\}|$)|\[\s*[{\]])/;
 export function parsePlaceFile(text: string): ParsedPlaceFile {
   // `trimStart` also removes a byte-order mark.
   const trimmedText = text.trimStart();
-  const rows = JSON_START.test(trimmedText) ? readGeoJsonRows(trimmedText) : readCsvRows(text);
-  if (rows.length > MAX_ROW_COUNT) {
-    throw new PlaceFileError(strings.placeImport.errors.formatTooManyRows(MAX_ROW_COUNT));
-  }
+  const rows = JSON_TEXT.test(trimmedText) ? readGeoJsonRows(trimmedText) : readCsvRows(text);
 
   const collector = createPlaceCollector();
   const skippedRows: SkippedRow[] = [];

@@ -77,7 +77,7 @@ export const backup = {
   saveFailed:
     "Couldn't save to that folder. It may be full, and any file left there is incomplete.",
   pickFailed: "Couldn't open that file. Download it to this phone, then try again.",
-  unchanged: 'Your diary has not been changed.',
+  unchanged: 'Your diary is unchanged',
   chooseAnother: 'Choose another file',
   storageFailed:
     "A file couldn't be read or written. This phone's storage may be full: free up some space, then try again.",

@@ -23,12 +23,7 @@ export function BackupReminder(): ReactElement | null {
 
   return (
     <View style={styles.reminder}>
-      <Notice
-        icon="shield"
-        tone="idea"
-        title={text.formatTitle(status.newVisitCount)}
-        message={text.message}
-      >
+      <Notice icon="shield" title={text.formatTitle(status.newVisitCount)} message={text.message}>
         <Chip
           label={text.action}
           onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}

@@ -24,7 +24,7 @@ export function CreateBackupDialog({
       title: text.createFailed,
       message,
       onClose,
-      body: (
+      actions: (
         <>
           <Button label={strings.common.retry} onPress={startBackup} />
           <Button variant="text" label={strings.common.close} onPress={onClose} />
@@ -38,7 +38,7 @@ export function CreateBackupDialog({
     return {
       title: text.ready.title,
       message: text.ready.message,
-      body: (
+      details: (
         <>
           <CountsNotice counts={backup.manifest.counts} detail={text.formatSize(backup.size)} />
           {backup.missingPhotoCount > 0 && (
@@ -50,6 +50,10 @@ export function CreateBackupDialog({
             />
           )}
           <ErrorText message={hasSaveFailed ? text.saveFailed : null} />
+        </>
+      ),
+      actions: (
+        <>
           <Button
             icon={saveBackup ? 'share' : 'ios-share'}
             label={saveBackup ? text.ready.shareOnly : text.ready.share}

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionRow } from '@/components/ActionRow';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/TextField';
+import { SPACE } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
 import { useFeedback } from '@/context/feedback';
 import { useDiaryWrite } from '@/hooks/useDiaryWrite';
@@ -51,6 +53,7 @@ export function DeleteAllDataRow(): ReactElement {
           editable={!isWriting}
           value={typedText}
           error={hasFailed ? text.failed : undefined}
+          style={styles.field}
           onChangeText={setTypedText}
         />
         <Button
@@ -70,3 +73,7 @@ export function DeleteAllDataRow(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginBottom: SPACE.md },
+});

@@ -29,9 +29,9 @@ export function RestoreBackupDialog({
       title: text.restoreFailed,
       message,
       onClose: closeDialog,
-      body: (
+      details: <Notice icon="verified-user" title={text.unchanged} />,
+      actions: (
         <>
-          <Notice icon="verified-user" title={text.unchanged} />
           <Button label={text.chooseAnother} onPress={() => dialog.closeDialog(chooseBackup)} />
           <Button variant="text" label={strings.common.close} onPress={closeDialog} />
         </>
@@ -47,7 +47,7 @@ export function RestoreBackupDialog({
       title: text.confirm.title,
       message: text.confirm.formatMessage(formatShortDay(localTime), formatClockTime(localTime)),
       onClose,
-      body: (
+      details: (
         <>
           <CountsComparison currentCounts={plan.currentCounts} backupCounts={counts} />
           {plan.newerVisitCount > 0 && (
@@ -58,6 +58,10 @@ export function RestoreBackupDialog({
               message={text.confirm.newerVisitsMessage}
             />
           )}
+        </>
+      ),
+      actions: (
+        <>
           <Button
             variant={plan.currentCounts.places > 0 ? 'destructive' : 'primary'}
             label={text.confirm.action}
@@ -73,12 +77,8 @@ export function RestoreBackupDialog({
     return {
       ...text.restored,
       onClose: closeDialog,
-      body: (
-        <>
-          <CountsNotice counts={counts} />
-          <Button label={strings.common.done} onPress={closeDialog} />
-        </>
-      ),
+      details: <CountsNotice counts={counts} />,
+      actions: <Button label={strings.common.done} onPress={closeDialog} />,
     };
   }
 

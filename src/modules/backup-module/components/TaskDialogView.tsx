@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { Stack } from '@/components/Stack';
+import { SPACE } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -12,7 +15,8 @@ import { TaskProgress } from './TaskProgress';
 export interface DialogContent {
   title: string;
   message?: string;
-  body: ReactNode;
+  details?: ReactNode;
+  actions: ReactNode;
   /** Called for a tap outside and Android's back button. Without it they do nothing. */
   onClose?: () => void;
 }
@@ -35,16 +39,14 @@ export function TaskDialogView<Result>({
     return {
       title: strings.backup.stages[progress.stage].title,
       message: strings.backup.keepOpen,
-      body: (
-        <>
-          <TaskProgress progress={progress} />
-          <Button
-            variant="text"
-            label={strings.common.cancel}
-            isDisabled={UNINTERRUPTIBLE_STAGES.includes(progress.stage)}
-            onPress={dialog.cancelTask}
-          />
-        </>
+      details: <TaskProgress progress={progress} />,
+      actions: (
+        <Button
+          variant="text"
+          label={strings.common.cancel}
+          isDisabled={UNINTERRUPTIBLE_STAGES.includes(progress.stage)}
+          onPress={dialog.cancelTask}
+        />
       ),
     };
   }
@@ -67,7 +69,16 @@ export function TaskDialogView<Result>({
       onClose={() => content.onClose?.()}
       onDismissed={dialog.handleDismissal}
     >
-      {content.body}
+      {!!content.details && (
+        <Stack gap="sm" style={styles.details}>
+          {content.details}
+        </Stack>
+      )}
+      {content.actions}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { marginBottom: SPACE.md },
+});

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import { chooseFiles, pressButton } from './preview';
+
+/** Shares the backup that is ready, which the preview turns into a download. */
+export async function downloadBackup(page: Page): Promise<Buffer> {
+  const downloadPromise = page.waitForEvent('download');
+  await pressButton(page, 'Save or share');
+  return readFile(await (await downloadPromise).path());
+}
+
+export function chooseBackup(page: Page, buffer: Buffer) {
+  return chooseFiles(page, 'Restore backup', {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer,
+  });
+}

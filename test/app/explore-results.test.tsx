@@ -137,6 +137,26 @@ describe('the actions of a result', () => {
     expect(await countPlaces(device)).toBe(2);
   });
 
+  test('Open existing place opens the likely duplicate', async () => {
+    await openExplore({ places: [UNLINKED_HARBOUR] });
+    await pressButton('Save as idea: Harbour Noodle Bar');
+
+    await pressButton('Open existing place');
+
+    expect(screen.getByRole('heading', { name: 'Harbour Noodle Bar' })).toBeOnTheScreen();
+  });
+
+  test('pressing it prefills Place Editor, which stores its external id', async () => {
+    const { database } = await openExplore();
+    await pressButton(/^Crumb & Co,/);
+
+    await pressButton('Save place');
+
+    expect(await database.query('SELECT name, cuisine, externalId FROM places')).toEqual([
+      { name: 'Crumb & Co', cuisine: 'Bakery', externalId: 'fake:1' },
+    ]);
+  });
+
   test('Directions opens the maps app at its coordinates', async () => {
     const { links } = await openExplore();
 

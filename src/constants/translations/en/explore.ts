@@ -55,7 +55,7 @@ export const explore = {
   search: {
     loading: 'Looking for places nearby…',
     failedTitle: "Couldn't load nearby places",
-    failedMessage: "The search didn't answer. Try again in a moment.",
+    failedMessage: "The search didn't answer. Try again.",
     offlineTitle: "You're offline",
     offlineMessage: 'Search will be back when you reconnect. Your diary works as usual.',
     offlineMapsMessage: 'Your diary works as usual. Maps may not load until you reconnect.',

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/sizes';
@@ -28,9 +29,14 @@ interface NearbyCardProps {
   actions: RowActions;
 }
 
+/** The width, at the default text size, that fits the thumbnail and three full chips. */
+const WIDE_CARD_MIN_WINDOW_WIDTH = 360;
+
 export function NearbyCard({ row, isSelected, actions }: NearbyCardProps): ReactElement {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_CARD_MIN_WINDOW_WIDTH;
   const { openDirections, openUrl } = useLinks();
   const { name, website, result, savedPlace } = row;
   const text = strings.explore.row;
@@ -54,7 +60,7 @@ export function NearbyCard({ row, isSelected, actions }: NearbyCardProps): React
         onPress={() => actions.openRow(row)}
         style={styles.summary}
       >
-        {!isLargeText && (
+        {isWide && (
           <PhotoThumbnail
             fileName={savedPlace?.coverFileName}
             fallbackIcon={getCuisineIcon(row.category)}
@@ -79,21 +85,28 @@ export function NearbyCard({ row, isSelected, actions }: NearbyCardProps): React
           <Chip
             {...labelAction(text.saveAsIdea)}
             tone="link"
-            icon="bookmark-add"
+            icon={isWide ? 'bookmark-add' : undefined}
             onPress={() => actions.saveAsIdea(result)}
           />
         ) : (
           <Chip
             {...labelAction(text.open)}
             tone="link"
-            icon="menu-book"
+            icon={isWide ? 'menu-book' : undefined}
             onPress={() => actions.openRow(row)}
           />
         )}
         <Chip {...labelAction(strings.common.directions)} onPress={() => openDirections(row)} />
-        {website !== null && (
-          <Chip {...labelAction(strings.common.website)} onPress={() => openUrl(website)} />
-        )}
+        {website !== null &&
+          (isWide ? (
+            <Chip {...labelAction(strings.common.website)} onPress={() => openUrl(website)} />
+          ) : (
+            <IconButton
+              icon="language"
+              label={text.formatAction(strings.common.website, name)}
+              onPress={() => openUrl(website)}
+            />
+          ))}
       </Stack>
     </Card>
   );

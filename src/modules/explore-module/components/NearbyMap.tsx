@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MapMarker } from '@/adapters/MapView';
-import { RADIUS } from '@/constants/sizes';
+import { BAR_MAX_FONT_SCALE, RADIUS } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
 import { useIsDark, usePalette } from '@/context/preferences';
 import { useRuntime } from '@/context/runtime';
@@ -37,7 +37,9 @@ export function NearbyMap({
   const palette = usePalette();
   const isDark = useIsDark();
   const isFocused = useIsFocused();
-  const height = (useWindowDimensions().height - BARS_HEIGHT) * MAP_HEIGHT_RATIO + 2 * RADIUS.sheet;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const barsHeight = BARS_HEIGHT * Math.min(fontScale, BAR_MAX_FONT_SCALE);
+  const height = (windowHeight - barsHeight) * MAP_HEIGHT_RATIO + 2 * RADIUS.sheet;
 
   return (
     <View style={[styles.frame, { height, backgroundColor: palette.neutralTint }]}>

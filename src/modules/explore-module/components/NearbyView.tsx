@@ -11,6 +11,7 @@ import { RADIUS, SPACE } from '@/constants/sizes';
 import { usePalette } from '@/context/preferences';
 import { useRuntime } from '@/context/runtime';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useNearbyRows } from '../hooks/useNearbyRows';
 import { useRowActions } from '../hooks/useRowActions';
 import type { NearbyCache } from '../services/nearby-cache';
@@ -31,7 +32,8 @@ interface NearbyViewProps {
   headerActions: ReactNode;
   /** Shown above the first row. */
   notices: ReactNode;
-  footer: ReactNode;
+  /** The footer, or the top of the list in a short window. */
+  mapsButton: ReactNode;
 }
 
 /** The map and the list of places around `origin`. */
@@ -41,10 +43,11 @@ export function NearbyView({
   placeSearch,
   headerActions,
   notices,
-  footer,
+  mapsButton,
 }: NearbyViewProps): ReactElement {
   const palette = usePalette();
   const { MapView } = useRuntime();
+  const isShortWindow = useIsShortWindow();
   const rowActions = useRowActions();
   const listRef = useRef<FlashListRef<NearbyRow>>(null);
   const [radiusM, setRadiusM] = useState(DEFAULT_RADIUS_M);
@@ -69,7 +72,7 @@ export function NearbyView({
 
   return (
     <ScreenFrame
-      footer={footer}
+      footer={!isShortWindow && mapsButton}
       header={
         <NearbyHeader
           origin={origin}
@@ -109,6 +112,7 @@ export function NearbyView({
                 onChangeRadius={setRadiusM}
                 onClearCuisine={() => setCuisine(null)}
               />
+              {isShortWindow && mapsButton}
               {/* Adds the gap before the first row only when there is a message. */}
               <View />
             </Stack>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ReadStatus } from '@/components/ReadStatus';
 import { strings } from '@/constants/translations/en';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { NearbyRows } from '../hooks/useNearbyRows';
 import { formatDistanceLabel } from '../utils/distance-label';
 import { RADII_M } from '../utils/search-area';
@@ -17,7 +18,7 @@ interface SearchMessageProps {
   onClearCuisine(): void;
 }
 
-/** Covers the loading, failed and empty states of the list. Above rows, it is a banner. */
+/** Covers the loading, failed and empty states of the list. */
 export function SearchMessage({
   nearby: { rows, search, savedPlacesQuery },
   radiusM,
@@ -27,10 +28,11 @@ export function SearchMessage({
 }: SearchMessageProps): ReactElement | null {
   const text = strings.explore.search;
   const hasRows = rows.length > 0;
+  const isCompact = useIsShortWindow() || hasRows;
 
   if (savedPlacesQuery.isError) return <ReadStatus query={savedPlacesQuery} />;
   if (search.status === 'loading')
-    return <ProgressMessage message={text.loading} isCompact={hasRows} />;
+    return <ProgressMessage message={text.loading} isCompact={isCompact} />;
   if (search.status === 'failed') {
     return (
       <ExploreMessage
@@ -38,7 +40,7 @@ export function SearchMessage({
         tone="negative"
         title={text.failedTitle}
         message={text.failedMessage}
-        isCompact={hasRows}
+        isCompact={isCompact}
         actions={[{ label: strings.common.retry, onPress: search.retrySearch }]}
       />
     );
@@ -64,7 +66,7 @@ export function SearchMessage({
       icon="travel-explore"
       title={isSavedOnly ? text.formatNoSavedTitle(radius) : searchTitle}
       message={isSavedOnly ? text.noSavedMessage : text.emptyMessage}
-      isCompact={hasRows}
+      isCompact={isCompact}
       actions={actions}
     />
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -17,18 +17,16 @@ import { OfflineNotice } from '../components/OfflineNotice';
 import { TownSearchButton } from '../components/TownSearchButton';
 import { TownSearchForm } from '../components/TownSearchForm';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useOrigin } from '../hooks/useOrigin';
 import { createNearbyCache } from '../services/nearby-cache';
 import { isLocationProblem } from '../services/origin-store';
 import { createMapsSearchUrl } from '../utils/maps-search-url';
 
-/** The window height, at the default text size, that fits a full message above the town form. */
-const FULL_MESSAGE_MIN_HEIGHT = 800;
-
 export function ExploreScreen(): ReactElement {
   const { placeSearch, getNow } = useRuntime();
   const { openUrl } = useLinks();
-  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const [cache] = useState(() => createNearbyCache(getNow));
   const isOnline = useIsOnline();
   const isOffline = isOnline === false;
@@ -38,7 +36,6 @@ export function ExploreScreen(): ReactElement {
   const onlineSearch = isOnline ? placeSearch : null;
   const townSearch = onlineSearch && ((text: string) => searchTown(onlineSearch, text));
   const hasTownForm = placeSearch !== null && isLocationProblem(locationStatus);
-  const isRoomLimited = isOffline || height / fontScale < FULL_MESSAGE_MIN_HEIGHT;
   const startLocating = (): void => void locateDevice();
 
   const notices = (
@@ -46,12 +43,12 @@ export function ExploreScreen(): ReactElement {
       {isOffline && <OfflineNotice />}
       <LocationMessage
         status={locationStatus}
-        isCompact={origin !== null || (hasTownForm && isRoomLimited)}
+        isCompact={origin !== null || (hasTownForm && (isOffline || isShortWindow))}
         onLocate={startLocating}
       />
     </>
   );
-  const footer = !placeSearch && (
+  const mapsButton = !placeSearch && (
     <Button
       variant="secondary"
       isCompact
@@ -68,7 +65,7 @@ export function ExploreScreen(): ReactElement {
         cache={cache}
         placeSearch={onlineSearch}
         notices={notices}
-        footer={footer}
+        mapsButton={mapsButton}
         headerActions={
           <>
             {placeSearch && <TownSearchButton searchTown={townSearch} />}
@@ -88,7 +85,7 @@ export function ExploreScreen(): ReactElement {
     <ScreenFrame
       isScrollable
       header={<ScreenHeader title={explore.title} subtitle={explore.subtitle} />}
-      footer={footer}
+      footer={mapsButton}
     >
       {notices}
       {hasTownForm && (

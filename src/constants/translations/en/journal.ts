@@ -28,7 +28,6 @@ export const journal = {
     shortWeekdays: 'Sun Mon Tue Wed Thu Fri Sat'.split(' '),
     onThisDay: 'On this day',
     formatYearsAgo: (count: number) => `${formatCount(count, 'year')} ago`,
-    formatMorePhotos: (count: number) => `+${count}`,
     formatQuote: (notes: string) => `“${notes}”`,
     firstVisitTitle: 'Your journal has begun',
     firstVisitMessage: 'Each visit you log joins this one. In a year, it returns as a memory.',
@@ -36,7 +35,6 @@ export const journal = {
   dishes: {
     all: 'All',
     kinds: { dish: 'Food', drink: 'Drinks' },
-    formatOrderCount: (count: number) => (count === 1 ? 'Once' : formatCount(count, 'time')),
     noMatchTitle: 'Nothing matches',
     noMatchMessage: 'No dish or drink fits these filters yet.',
     clearFilters: 'Show everything',

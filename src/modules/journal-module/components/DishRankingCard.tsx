@@ -20,7 +20,7 @@ interface DishRankingCardProps {
 export function DishRankingCard({ dish }: DishRankingCardProps): ReactElement {
   const navigation = useStackNavigation();
   const { placeId, nameKey } = dish;
-  const orderCount = strings.journal.dishes.formatOrderCount(dish.orderCount);
+  const orderCount = strings.menu.formatOrderCount(dish.orderCount);
   const label = joinDetails([
     dish.name,
     dish.placeName,

@@ -33,7 +33,7 @@ export function TimelinePhotos({ fileNames }: TimelinePhotosProps): ReactElement
       )}
       {hiddenCount > 0 && (
         <View style={styles.hiddenCount}>
-          <Badge tone="gold" label={strings.journal.timeline.formatMorePhotos(hiddenCount)} />
+          <Badge tone="gold" label={strings.photo.formatMore(hiddenCount)} />
         </View>
       )}
     </View>

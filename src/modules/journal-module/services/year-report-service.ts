@@ -23,7 +23,7 @@ export async function shareYearReport(runtime: Runtime, year: number): Promise<v
 }
 
 /** The document is self-contained: expo-print on iOS cannot load a local image. */
-export async function createYearReportHtml(
+async function createYearReportHtml(
   context: ServiceContext,
   year: number,
   locale: string,

@@ -1,8 +1,9 @@
-import { enterText, pressButton, pressTab } from '../support/preview';
+import { enterText, getButton, pressButton, pressTab } from '../support/preview';
 import { defineScenario, scrollDown } from './scenario';
 
 defineScenario('journal timeline and dishes', { diary: 'demo' }, async (page, capture) => {
   await pressTab(page, 'Journal');
+  await getButton(page, /Harbour Noodle Bar · \d/).waitFor();
   await capture('journal-timeline');
   await scrollDown(page, 900);
   await capture('journal-timeline-scrolled');

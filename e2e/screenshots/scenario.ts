@@ -12,6 +12,7 @@ const VARIANTS = {
   'large-text': { ...LARGE_PHONE, colorScheme: 'light', parameters: { fontScale: '2' } },
 } as const;
 
+const HIDE_RELOAD_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 const ANIMATION_DURATION_MS = 500;
 
 type Capture = (name: string) => Promise<void>;
@@ -42,7 +43,12 @@ export function defineScenario(
 
         await steps(page, async (name) => {
           await page.waitForTimeout(ANIMATION_DURATION_MS);
-          await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+          if (!name.includes('loading'))
+            await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
+          await page.screenshot({
+            path: `screenshots/${variantName}/${name}.png`,
+            style: HIDE_RELOAD_INDICATOR,
+          });
         });
 
         expect(errors).toEqual([]);

@@ -17,8 +17,14 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
+/** Waits for any dialog that the press closes: in a browser it holds the focus while it fades. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+  await page.evaluate(() => {
+    const animations = document.getAnimations();
+    const finiteAnimations = animations.filter(({ effect }) => effect.getTiming().iterations === 1);
+    return Promise.allSettled(finiteAnimations.map(({ finished }) => finished));
+  });
 }
 
 export function pressTab(page: Page, name: string) {

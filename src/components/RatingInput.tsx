@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { playSelectionHaptic } from '@/adapters/haptics';
 import { MAX_RATING } from '@/constants/limits';
 import { strings } from '@/constants/translations/en';
+import { useIsNarrow } from '@/hooks/useLayoutMetrics';
 
 import { AppText } from './AppText';
 import { describeRating, STAR_VALUES, StarIcon } from './RatingStars';
@@ -18,6 +19,7 @@ interface RatingInputProps {
 
 /** A second tap on the selected star clears the rating. A screen reader adjusts it by swiping. */
 export function RatingInput({ label, rating, onChange }: RatingInputProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const starCount = rating ?? 0;
 
   function setStarCount(count: number): void {
@@ -27,9 +29,8 @@ export function RatingInput({ label, rating, onChange }: RatingInputProps): Reac
 
   return (
     <Stack
-      isRow
+      isRow={!isNarrow}
       isSpread
-      isWrapping
       accessible
       accessibilityRole="adjustable"
       aria-label={label}
@@ -39,8 +40,8 @@ export function RatingInput({ label, rating, onChange }: RatingInputProps): Reac
         setStarCount(starCount + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
     >
-      <AppText style={styles.label}>{label}</AppText>
-      <Stack isRow>
+      <AppText>{label}</AppText>
+      <Stack isRow isSpread>
         {STAR_VALUES.map((value) => (
           <Touchable
             key={value}
@@ -57,7 +58,5 @@ export function RatingInput({ label, rating, onChange }: RatingInputProps): Reac
 }
 
 const styles = StyleSheet.create({
-  // One minimum width makes all the rows of a card wrap together on a narrow phone.
-  label: { minWidth: 88 },
   star: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,10 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import type { AppDependencies } from '@/adapters/app-dependencies';
 import { App } from '@/App';
 import type { DiaryRecords } from '@/types/records';
 
 import { createTestDevice, type TestDevice } from './test-device';
+
+const FLUSH_POLL_COUNT = 12;
 
 /** Starts the whole app on a new device that holds `records`, and returns the device. */
 export async function renderApp(
@@ -28,13 +30,15 @@ export async function restartApp(device: TestDevice): Promise<void> {
   await launchApp(device);
 }
 
-/** Runs the pending queries, timers and renders, each of which can schedule another. */
+/** Lets the pending queries, timers and renders run, each of which can schedule another. */
 export async function flushUpdates(): Promise<void> {
-  for (let round = 0; round < 5; round++) {
-    await act(async () => {
-      await new Promise((resolve) => setTimeout(resolve, 5));
-    });
-  }
+  let pollCount = 0;
+  await waitFor(
+    () => {
+      if (++pollCount < FLUSH_POLL_COUNT) throw new Error(`Only ${pollCount} polls have run`);
+    },
+    { interval: 2 },
+  );
 }
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {

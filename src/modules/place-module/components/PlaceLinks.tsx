@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Stack } from '@/components/Stack';
 import { AppText } from '@/components/AppText';
 import { strings } from '@/constants/translations/en';
+import { useIsNarrow } from '@/hooks/useLayoutMetrics';
 import { useLinks } from '@/hooks/useLinks';
 import type { Place } from '@/types/records';
 import { createPhoneUrl } from '@/utils/urls';
@@ -15,6 +16,7 @@ interface PlaceLinksProps {
 
 export function PlaceLinks({ place }: PlaceLinksProps): ReactElement {
   const { openUrl, openDirections } = useLinks();
+  const isNarrow = useIsNarrow();
   const { website, phone, address } = place;
   const buttonProps = { isCompact: true, variant: 'secondary', style: styles.button } as const;
   return (
@@ -22,14 +24,14 @@ export function PlaceLinks({ place }: PlaceLinksProps): ReactElement {
       <Stack isRow isWrapping gap="sm">
         <Button
           {...buttonProps}
-          icon="directions"
+          icon={isNarrow ? undefined : 'directions'}
           label={strings.common.directions}
           onPress={() => openDirections(place)}
         />
         {website !== null && (
           <Button
             {...buttonProps}
-            icon="language"
+            icon={isNarrow ? undefined : 'language'}
             label={strings.common.website}
             onPress={() => openUrl(website)}
           />
@@ -37,7 +39,7 @@ export function PlaceLinks({ place }: PlaceLinksProps): ReactElement {
         {phone !== null && (
           <Button
             {...buttonProps}
-            icon="call"
+            icon={isNarrow ? undefined : 'call'}
             label={strings.place.detail.call}
             onPress={() => openUrl(createPhoneUrl(phone))}
           />

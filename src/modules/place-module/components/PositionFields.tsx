@@ -12,9 +12,12 @@ import { requestPosition } from '@/hooks/position-request';
 import { useIsLargeText } from '@/hooks/useLayoutMetrics';
 import { useLinks } from '@/hooks/useLinks';
 
-import { formatDegrees, type PlaceFormValues } from '../utils/place-form';
+import type { PlaceFormValues } from '../utils/place-form';
 
 const text = strings.place.editor;
+
+/** About one metre, which is finer than a fix. */
+const FIX_DECIMALS = 5;
 
 /** The decimal keypads have no minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -34,8 +37,8 @@ export function PositionFields(): ReactElement {
     setIsLocating(false);
 
     if (result.status === 'located') {
-      setValue('lat', formatDegrees(result.position.lat), { shouldDirty: true });
-      setValue('lng', formatDegrees(result.position.lng), { shouldDirty: true });
+      setValue('lat', result.position.lat.toFixed(FIX_DECIMALS), { shouldDirty: true });
+      setValue('lng', result.position.lng.toFixed(FIX_DECIMALS), { shouldDirty: true });
       await trigger(['lat', 'lng']);
     } else if (result.status === 'denied' || result.status === 'blocked') {
       await offerSystemSettings(text.locationDenied);

@@ -30,9 +30,10 @@ export function toPlaceFormValues(place: Partial<PlaceFields>): PlaceFormValues 
   };
 }
 
-/** Avoids the exponent that `String` gives a value below 1e-6. */
+/** Keeps every digit, and avoids the exponent that `String` gives a value below 1e-6. */
 export function formatDegrees(degrees: number | null | undefined): string {
-  return typeof degrees === 'number' ? degrees.toFixed(7).replace(/\.?0+$/, '') : '';
+  if (typeof degrees !== 'number') return '';
+  return String(degrees).includes('e') ? degrees.toFixed(12) : String(degrees);
 }
 
 /** Converts typed text, then applies the record's own rules, which report under the same names. */

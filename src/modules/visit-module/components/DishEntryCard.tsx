@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { KIND_ICONS } from '@/components/record-styles';
 import { SPACE } from '@/constants/sizes';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -34,7 +35,7 @@ export function DishEntryCard({ entry }: DishEntryCardProps): ReactElement {
       }}
       style={styles.card}
     >
-      {photoFileName !== null && <PhotoThumbnail fileName={photoFileName} size={48} />}
+      <PhotoThumbnail fileName={photoFileName} fallbackIcon={KIND_ICONS[entry.kind]} size={48} />
       <ItemSummary {...summary} />
     </Card>
   );

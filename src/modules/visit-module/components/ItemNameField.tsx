@@ -7,7 +7,7 @@ import { Stack } from '@/components/Stack';
 import { strings } from '@/constants/translations/en';
 
 import type { Dish } from '../utils/dish';
-import { findDish, prefillByName, suggestDishes } from '../utils/item-form';
+import { findDish, PREFILLED_KEYS, prefillByName, suggestDishes } from '../utils/item-form';
 import type { VisitFormValues } from '../utils/visit-form-values';
 import { DishChips } from './DishChips';
 
@@ -27,7 +27,8 @@ export function ItemNameField({ index, dishes }: ItemNameFieldProps): ReactEleme
   function prefillItem(newName: string): void {
     const item = getValues(itemPath);
     const fields = prefillByName(item, newName, dishes, getValues('currency'));
-    for (const key of ['kind', 'flag', 'priceText', 'prefilledFrom'] as const) {
+    setValue(`${itemPath}.prefilledValues`, fields.prefilledValues);
+    for (const key of PREFILLED_KEYS) {
       if (fields[key] !== item[key])
         setValue(`${itemPath}.${key}`, fields[key], { shouldDirty: true });
     }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { GroupHeading } from '@/components/GroupHeading';
-import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { RatingStars } from '@/components/RatingStars';
 import { FLAG_STYLES, KIND_ICONS } from '@/components/record-styles';
 import { Stack } from '@/components/Stack';
@@ -73,18 +73,19 @@ export function MenuDishRow({ dish, isSelected, onPress }: MenuDishRowProps): Re
           { backgroundColor: palette.card, borderColor: palette.border },
         ]}
       >
-        {isSelected !== undefined && (
-          <Icon
-            name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-            size={24}
-            color={isSelected ? 'link' : 'inactiveIcon'}
+        {isSelected === undefined ? (
+          <PhotoThumbnail
+            fileName={dish.photoFileName}
+            fallbackIcon={KIND_ICONS[dish.kind]}
+            size={48}
+          />
+        ) : (
+          <IconTile
+            icon={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+            tone={isSelected ? 'link' : 'neutral'}
+            size={48}
           />
         )}
-        <PhotoThumbnail
-          fileName={dish.photoFileName}
-          fallbackIcon={KIND_ICONS[dish.kind]}
-          size={48}
-        />
         <Stack isFilling isRow={!isLargeText} gap="xs">
           <Stack isFilling={!isLargeText}>
             <AppText variant="title" numberOfLines={3}>

@@ -79,5 +79,5 @@ export function TipInput(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: SPACE.sm },
+  chips: { columnGap: SPACE.xs },
 });

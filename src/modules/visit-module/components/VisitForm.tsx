@@ -92,5 +92,5 @@ export function VisitForm({ title, target, data }: VisitFormProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  ratings: { gap: 0, paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
+  ratings: { gap: 0, paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
 });

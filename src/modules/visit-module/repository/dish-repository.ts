@@ -17,7 +17,7 @@ export interface MenuDish extends Dish {
 
 export interface DishEntry extends Pick<
   Item,
-  'id' | 'visitId' | 'priceMinor' | 'rating' | 'flag' | 'notes'
+  'id' | 'visitId' | 'kind' | 'priceMinor' | 'rating' | 'flag' | 'notes'
 > {
   localTime: LocalTime;
   currency: string;
@@ -82,7 +82,7 @@ export function readDishEntryPage(
 ): Promise<DishEntry[]> {
   return queryPage(
     executor,
-    `SELECT items.id, visitId, priceMinor, rating, flag, items.notes, localTime, currency,
+    `SELECT items.id, visitId, kind, priceMinor, rating, flag, items.notes, localTime, currency,
        (SELECT fileName FROM photos WHERE itemId = items.id) AS photoFileName
      FROM items CROSS JOIN visits ON visits.id = visitId
      WHERE items.placeId = ? AND nameKey = ? ORDER BY ${LATEST_ITEM_FIRST}`,

@@ -6,6 +6,8 @@ import type { ItemFormValues } from './visit-form-values';
 
 type PrefilledFields = Pick<ItemFormValues, 'kind' | 'flag' | 'priceText'>;
 
+export const PREFILLED_KEYS = ['kind', 'flag', 'priceText'] as const;
+
 const BLANK_FIELDS: PrefilledFields = { kind: 'dish', flag: 'none', priceText: '' };
 const MAX_SUGGESTION_COUNT = 12;
 
@@ -17,7 +19,7 @@ export function createItem(id: string, currency: string, dish?: Dish): ItemFormV
     rating: null,
     notes: '',
     photo: null,
-    prefilledFrom: null,
+    prefilledValues: {},
     ...getPrefilledFields(dish, currency),
   };
 }
@@ -52,24 +54,18 @@ export function prefillByName(
   name: string,
   dishes: Dish[],
   currency: string,
-): PrefilledFields & Pick<ItemFormValues, 'prefilledFrom'> {
-  const dish = findDish(dishes, name);
-  const oldFields = getPrefilledFields(
-    dishes.find(({ nameKey }) => nameKey === item.prefilledFrom),
-    currency,
-  );
-  const newFields = getPrefilledFields(dish, currency);
-  const selectValue = <Key extends keyof PrefilledFields>(key: Key): PrefilledFields[Key] =>
-    item[key] === oldFields[key] ? newFields[key] : item[key];
-  const wasSetByDiner =
-    item.prefilledFrom === null && (item.flag !== 'none' || item.priceText !== '');
+): PrefilledFields & Pick<ItemFormValues, 'prefilledValues'> {
+  const dishFields = getPrefilledFields(findDish(dishes, name), currency);
+  const fields = { kind: item.kind, flag: item.flag, priceText: item.priceText };
+  const prefilledValues: ItemFormValues['prefilledValues'] = {};
 
-  return {
-    kind: selectValue('kind'),
-    flag: selectValue('flag'),
-    priceText: selectValue('priceText'),
-    prefilledFrom: dish && !wasSetByDiner ? dish.nameKey : null,
-  };
+  for (const key of PREFILLED_KEYS) {
+    const isSetByDiner = item[key] !== (item.prefilledValues[key] ?? BLANK_FIELDS[key]);
+    if (isSetByDiner) continue;
+    Object.assign(fields, { [key]: dishFields[key] });
+    prefilledValues[key] = dishFields[key];
+  }
+  return { ...fields, prefilledValues };
 }
 
 /** Returns the dishes that match `searchText` and are not among `excludedNames`, in their order. */

@@ -18,8 +18,8 @@ const itemFormValuesSchema = itemFieldsSchema.omit({ priceMinor: true }).extend(
   notes: z.string(),
   priceText: z.string(),
   photo: photoFileSchema.nullable(),
-  /** The `nameKey` of the dish whose values were filled in while the name was typed. */
-  prefilledFrom: z.string().nullable(),
+  /** The values that a known dish filled in while the name was typed, by field. */
+  prefilledValues: z.record(z.string(), z.string()),
 });
 
 /** The editor's state as typed, valid or not. A draft stores it. */
@@ -69,7 +69,7 @@ export function toFormValues(
       ...item,
       notes: item.notes ?? '',
       priceText: formatAmountText(item.priceMinor),
-      prefilledFrom: null,
+      prefilledValues: {},
     })),
   });
 }

@@ -65,7 +65,7 @@ export function parseCoordinates(latText: string, lngText: string): Coordinates 
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
 
-/** The `URL` polyfill on phones would triple the time of an import. */
+/** The `URL` polyfill on phones would take most of the time of an import. */
 function splitUrl(href: string): UrlParts | null {
   const match = URL_PARTS.exec(href);
   if (!match) return null;

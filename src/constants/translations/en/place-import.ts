@@ -112,7 +112,7 @@ export const placeImport = {
     formatAdd: (count: number) =>
       count === 0 ? 'Select places to add' : `Add ${formatCount(count, 'place')}`,
     formatUnnamedLeft: (count: number) =>
-      `${formatCount(count, 'more place needs', 'more places need')} a name first`,
+      `${formatCount(count, 'more place needs', 'more places need')} a name`,
     warnings: {
       name: 'Name shortened; kept whole in notes.',
       position: 'Position unclear; kept in notes.',

@@ -6,7 +6,7 @@ import { useRuntime } from '@/context/runtime';
 import { previewImport, type ImportPreview } from '../services/place-import-service';
 import { PlaceFileError, type FileProblem } from '../utils/place-file-error';
 
-export interface PlaceFile {
+interface PlaceFile {
   preview: ImportPreview | null;
   /** Why the last file was refused. */
   problem: FileProblem | null;

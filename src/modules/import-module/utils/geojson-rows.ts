@@ -1,7 +1,7 @@
 import { strings } from '@/constants/translations/en';
 
 import { checkRowCount, PlaceFileError } from './place-file-error';
-import { identifyColumn, type Column, type SourceRow } from './source-row';
+import { identifyColumn, type SourceColumn, type SourceRow } from './source-row';
 
 type JsonObject = Record<string, unknown>;
 
@@ -15,8 +15,8 @@ const NOTES_COLUMN = identifyColumn('Notes');
 
 /** Returns one row per feature. Unknown properties are an exporter's metadata, and are dropped. */
 export function readGeoJsonRows(text: string): SourceRow[] {
-  const columnCache = new Map<string, Column>();
-  function getColumn(key: string): Column {
+  const columnCache = new Map<string, SourceColumn>();
+  function getColumn(key: string): SourceColumn {
     const column = columnCache.get(key) ?? identifyColumn(key);
     columnCache.set(key, column);
     return column;

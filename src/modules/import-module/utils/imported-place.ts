@@ -22,7 +22,7 @@ export interface ImportedPlace extends OptionalFields {
 
 type Cell = SourceRow['cells'][number];
 
-/** A place under construction. Each `read…` function takes its cells and adds to the rest. */
+/** A place under construction. The `read…` functions read `cells`, and can add notes and warnings. */
 interface Draft {
   cells: Partial<Record<SourceField, Cell>>;
   noteLines: string[];

@@ -7,7 +7,7 @@ export type SkippedRow = { rowNumber: number; name: string } & (
   { reason: 'unidentified' | 'extraCells' } | { reason: 'repeat'; originalRowNumber: number }
 );
 
-export interface ParsedPlaceFile {
+interface ParsedPlaceFile {
   places: ImportedPlace[];
   skippedRows: SkippedRow[];
 }

@@ -16,7 +16,7 @@ interface Entry {
   notes: Set<string | undefined>;
 }
 
-export interface PlaceCollector {
+interface PlaceCollector {
   /** Returns null for a new place. Merges a repeat, and returns the row number of the original. */
   addPlace(place: ImportedPlace, rowNumber: number): number | null;
   listPlaces(): ImportedPlace[];

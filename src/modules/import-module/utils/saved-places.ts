@@ -7,7 +7,7 @@ import {
   type PlaceIdentity,
 } from './place-identity';
 
-export interface MatchRule {
+interface MatchRule {
   /** Only places with an equal key are compared. An empty key matches nothing. */
   getKey(identity: PlaceIdentity): string;
   isMatch?: (place: PlaceIdentity, savedPlace: PlaceIdentity) => boolean;

@@ -24,7 +24,7 @@ const FIELD_HEADERS = {
 
 export type SourceField = keyof typeof FIELD_HEADERS;
 
-export interface Column {
+export interface SourceColumn {
   header: string;
   /** Undefined for a header that names no field. */
   field?: SourceField;
@@ -36,7 +36,7 @@ export interface Column {
 export interface SourceRow {
   /** Counts from 1, as a spreadsheet does. */
   rowNumber: number;
-  cells: { column: Column; value: string }[];
+  cells: { column: SourceColumn; value: string }[];
   /** True when a value lies past the last column, so that any value may be in the wrong one. */
   hasExtraCells?: boolean;
 }
@@ -48,7 +48,7 @@ const COLUMNS_BY_KEY = new Map(
 );
 
 /** Ignores case, accents, spacing, punctuation and a remark in parentheses. */
-export function identifyColumn(header: string): Column {
+export function identifyColumn(header: string): SourceColumn {
   const key = createSearchKey(header).replace(/\([^()]*\)|[ _\-./:*?]/g, '');
   return { header: header.trim(), rank: 0, ...COLUMNS_BY_KEY.get(key) };
 }

@@ -17,13 +17,13 @@ export interface ExportedVisit
   items: ExportedItem[];
 }
 
-export interface CsvDialect {
+interface CsvDialect {
   delimiter: string;
   decimalMark: string;
 }
 
 type Cell = string | number | null;
-type Column = [header: string, getCell: (visit: ExportedVisit, dialect: CsvDialect) => Cell];
+type VisitColumn = [header: string, getCell: (visit: ExportedVisit, dialect: CsvDialect) => Cell];
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -32,14 +32,14 @@ const FORMULA_START = /^\s*[=+\-@]/;
 
 const { columns, formatItemRating } = strings.visitExport;
 
-const COLUMNS: Column[] = [
+const VISIT_COLUMNS: VisitColumn[] = [
   [columns.date, (visit) => getLocalDate(visit.localTime)],
   [columns.time, (visit) => formatClockTime(visit.localTime, true)],
   [columns.place, (visit) => visit.placeName],
   [columns.cuisine, (visit) => visit.cuisine],
   [columns.area, (visit) => visit.area],
   [columns.address, (visit) => visit.address],
-  ...RATING_CATEGORIES.map((category): Column => [
+  ...RATING_CATEGORIES.map((category): VisitColumn => [
     strings.common.ratingCategories[category],
     (visit) => visit[category],
   ]),
@@ -64,11 +64,11 @@ export function selectCsvDialect(locale: string): CsvDialect {
 }
 
 export function formatCsvHeader(dialect: CsvDialect): string {
-  return BYTE_ORDER_MARK + formatRows([COLUMNS.map(([header]) => header)], dialect);
+  return BYTE_ORDER_MARK + formatRows([VISIT_COLUMNS.map(([header]) => header)], dialect);
 }
 
 export function formatCsvVisits(visits: ExportedVisit[], dialect: CsvDialect): string {
-  const rows = visits.map((visit) => COLUMNS.map(([, getCell]) => getCell(visit, dialect)));
+  const rows = visits.map((visit) => VISIT_COLUMNS.map(([, getCell]) => getCell(visit, dialect)));
   return formatRows(rows, dialect);
 }
 

@@ -59,7 +59,7 @@ export const backup = {
   confirm: {
     title: 'Replace your diary?',
     formatMessage: (day: string, time: string) =>
-      `The backup made on ${day} at ${time} will replace everything in Dishmark on this phone.`,
+      `The backup made on ${day} at ${time} will take its place.`,
     thisPhone: 'This phone',
     backup: 'Backup',
     tables: { places: 'Places', visits: 'Visits', items: 'Dishes', photos: 'Photos' },
@@ -67,7 +67,7 @@ export const backup = {
       `${table}: ${phoneCount} on this phone, ${backupCount} in the backup`,
     formatNumber: (count: number) => count.toLocaleString('en-GB'),
     formatNewerVisits: (count: number) => `${formatCount(count, 'newer visit')} will be lost`,
-    newerVisitsMessage: 'Added or edited on this phone, and not in this backup.',
+    newerVisitsMessage: 'Added or edited on this phone.',
     action: 'Replace diary',
   },
   restored: { title: 'Your diary is back', message: 'Everything in the backup has been restored.' },

@@ -6,7 +6,7 @@ import {
   restoreArchive,
 } from '@test/support/backup-fixtures';
 import { createTestDevice } from '@test/support/test-device';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createHash } from 'node:crypto';
 
 import { itemSchema, photoSchema, placeSchema, visitSchema } from '@/types/records';

@@ -1,6 +1,6 @@
 import type { strings } from '@/constants/translations/en';
 
-export type BackupErrorCode = keyof typeof strings.backup.problems;
+type BackupErrorCode = keyof typeof strings.backup.problems;
 
 /** A defect of a backup file. `detail` is the entry name, field path or value at fault. */
 export class BackupError extends Error {

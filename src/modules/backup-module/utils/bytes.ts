@@ -1,9 +1,5 @@
-export function countBytes(chunks: Uint8Array[]): number {
-  return chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
-}
-
 export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(countBytes(chunks));
+  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

@@ -1,5 +1,5 @@
 import { createMemoryReader } from '@dev/memory-directory';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 

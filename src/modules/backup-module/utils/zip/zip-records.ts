@@ -27,7 +27,7 @@ export interface EntryHeader {
   size: number;
 }
 
-type Field = [byteCount: number, value: number];
+type IntegerField = [byteCount: number, value: number];
 
 /** Reads a little-endian unsigned integer. */
 export function readUint(bytes: Uint8Array, offset: number, byteCount: number): number {
@@ -73,7 +73,7 @@ export function encodeDirectoryRecord(header: EntryHeader, headerOffset: number)
 
 /** Encodes the records that follow the directory, with the ZIP64 ones if a value needs them. */
 export function encodeDirectoryEnd(entryCount: number, offset: number, size: number): Uint8Array {
-  const zip64Fields: Field[] = [
+  const zip64Fields: IntegerField[] = [
     [4, ZIP64_END_RECORD.signature],
     [8, ZIP64_END_RECORD.size - 12],
     [2, ZIP64_VERSION],
@@ -100,7 +100,7 @@ export function encodeDirectoryEnd(entryCount: number, offset: number, size: num
   ]);
 }
 
-function listSharedFields(header: EntryHeader, isZip64: boolean): Field[] {
+function listSharedFields(header: EntryHeader, isZip64: boolean): IntegerField[] {
   return [
     [2, isZip64 ? ZIP64_VERSION : DEFLATE_VERSION],
     [2, 0], // Flags
@@ -114,7 +114,7 @@ function listSharedFields(header: EntryHeader, isZip64: boolean): Field[] {
   ];
 }
 
-function encodeFields(fields: Field[]): Uint8Array {
+function encodeFields(fields: IntegerField[]): Uint8Array {
   const bytes: number[] = [];
   for (const [byteCount, value] of fields) {
     for (let index = 0; index < byteCount; index++)

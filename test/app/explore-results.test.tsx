@@ -124,7 +124,7 @@ describe('the actions of a result', () => {
 
     await pressButton('Save as idea: Harbour Noodle Bar');
 
-    expect(screen.getByText('Already in your diary?')).toBeOnTheScreen();
+    expect(screen.getByText('You may have this place already')).toBeOnTheScreen();
     expect(await countPlaces(device)).toBe(1);
   });
 

@@ -71,6 +71,8 @@ export async function renderAppWithExplore({
 export async function openExplore(options?: ExploreOptions) {
   const device = await renderAppWithExplore(options);
   await pressTab('Explore');
+  // The fix, the search and the read of saved places each wait for the one before.
+  await flushUpdates();
   return device;
 }
 

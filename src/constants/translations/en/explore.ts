@@ -77,10 +77,4 @@ export const explore = {
     formatAction: (action: string, name: string) => `${action}: ${name}`,
     savedToast: 'Saved to your ideas',
   },
-  duplicate: {
-    title: 'Already in your diary?',
-    formatMessage: (name: string) => `You already have a place called “${name}”.`,
-    open: 'Open existing place',
-    save: 'Save anyway',
-  },
 };

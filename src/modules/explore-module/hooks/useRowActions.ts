@@ -19,10 +19,10 @@ export function useRowActions(): RowActions {
   const { showDialog, showToast } = useFeedback();
   const ideaWrite = useDiaryWrite();
   const duplicateWrite = useDiaryWrite();
-  const { duplicate, row } = strings.explore;
+  const { duplicate } = strings.place.editor;
 
   const openPlace = (placeId: string): void => navigation.navigate('PlaceDetail', { placeId });
-  const confirmSave = (): void => showToast(row.savedToast);
+  const confirmSave = (): void => showToast(strings.explore.row.savedToast);
 
   async function resolveDuplicate(result: SearchResult, duplicateId: string): Promise<void> {
     const choice = await showDialog({
@@ -30,7 +30,7 @@ export function useRowActions(): RowActions {
       message: duplicate.formatMessage(result.name),
       actions: [
         { value: 'open', label: duplicate.open },
-        { value: 'save', label: duplicate.save },
+        { value: 'save', label: duplicate.saveAnyway },
       ],
     });
     if (choice === 'open') openPlace(duplicateId);

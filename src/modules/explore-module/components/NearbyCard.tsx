@@ -30,7 +30,7 @@ interface NearbyCardProps {
 }
 
 /** The width, at the default text size, that fits the thumbnail and three full chips. */
-const WIDE_CARD_MIN_WINDOW_WIDTH = 360;
+const WIDE_CARD_MIN_WINDOW_WIDTH = 370;
 
 export function NearbyCard({ row, isSelected, actions }: NearbyCardProps): ReactElement {
   const palette = usePalette();

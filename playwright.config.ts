@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
+const bundleFlags = process.env.PREVIEW_BUNDLE === 'production' ? '--no-dev --minify' : '';
 
 function findChromium() {
   const candidates = (process.env.PATH ?? '')
@@ -22,6 +23,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
+    { name: 'timings', testDir: 'e2e', testMatch: '*.timing.ts' },
   ],
   use: {
     baseURL: `http://localhost:${port}`,
@@ -32,7 +34,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npx expo start dev --go --localhost --port ${port}`,
+    command: `npx expo start dev --go --localhost --port ${port} ${bundleFlags}`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
     url: `http://localhost:${port}`,
     reuseExistingServer: !process.env.CI,

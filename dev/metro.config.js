@@ -2,7 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
+const repositoryRoot = path.resolve(__dirname, '..');
+config.watchFolders = [repositoryRoot];
 // The browser build of expo-sqlite imports SQLite as a WebAssembly asset.
 config.resolver.assetExts.push('wasm');
 

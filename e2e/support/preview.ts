@@ -3,9 +3,13 @@ import type { Page } from '@playwright/test';
 const FIRST_BUNDLE_TIMEOUT_MS = 150_000;
 
 /** Opens the preview with the URL `parameters` of dev/README.md and waits for the first screen. */
-export async function openPreview(page: Page, parameters: Record<string, string> = {}) {
-  await page.goto(`/?${new URLSearchParams(parameters)}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
-  await page.getByRole('heading').first().waitFor({ timeout: FIRST_BUNDLE_TIMEOUT_MS });
+export async function openPreview(
+  page: Page,
+  parameters: Record<string, string> = {},
+  timeout = FIRST_BUNDLE_TIMEOUT_MS,
+) {
+  await page.goto(`/?${new URLSearchParams(parameters)}`, { timeout });
+  await page.getByRole('heading').first().waitFor({ timeout });
 }
 
 /** Screens below the top of the stack stay in the document, so only visible elements match. */

@@ -1,6 +1,5 @@
-/* global jest */
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+/* global beforeEach, jest */
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -27,5 +26,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// TanStack Query notifies components from a timer, outside the act() scope of any interaction.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// Queries, lists and navigators update from real timers, which no act() scope can enclose. React
+// therefore schedules those updates itself, as on a phone, and the tests wait for the result.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

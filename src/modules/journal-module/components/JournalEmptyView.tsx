@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Stack } from '@/components/Stack';
-import { BAR_MAX_FONT_SCALE, SPACE } from '@/constants/sizes';
+import { FirstUseMessage } from '@/components/FirstUseMessage';
+import { SPACE } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
@@ -16,38 +15,24 @@ interface JournalEmptyViewProps {
 
 export function JournalEmptyView({ view }: JournalEmptyViewProps): ReactElement {
   const navigation = useStackNavigation();
-  const { title, message } = strings.journal.empty[view];
+
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <JournalIllustration view={view} />
-      <Stack gap="sm">
-        <AppText
-          role="heading"
-          variant="heading"
-          isCentered
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        <AppText color="mutedText" isCentered>
-          {message}
-        </AppText>
-      </Stack>
-      <Button
-        icon="add"
-        label={strings.journal.logVisit.title}
-        onPress={() => navigation.navigate('LogVisit')}
-      />
+      <FirstUseMessage
+        illustration={<JournalIllustration view={view} />}
+        {...strings.journal.empty[view]}
+      >
+        {' '}
+        <Button
+          icon="add"
+          label={strings.journal.logVisit.title}
+          onPress={() => navigation.navigate('LogVisit')}
+        />
+      </FirstUseMessage>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACE.lg,
-    paddingHorizontal: SPACE.xxl,
-    paddingVertical: SPACE.lg,
-  },
+  content: { flexGrow: 1, padding: SPACE.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { FirstUseMessage } from '@/components/FirstUseMessage';
 import { IconButton } from '@/components/IconButton';
 import { ReadStatus } from '@/components/ReadStatus';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -8,7 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { strings } from '@/constants/translations/en';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
-import { FirstUseMessage } from '../components/FirstUseMessage';
+import { PlaceIllustration } from '../components/PlaceIllustration';
 import { PlaceList } from '../components/PlaceList';
 import { PlaceSearchInput } from '../components/PlaceSearchInput';
 import { usePlaceCounts } from '../hooks/usePlaceCounts';
@@ -30,7 +31,11 @@ export function IdeasScreen(): ReactElement {
         header={<ScreenHeader title={text.title} subtitle={text.subtitle} />}
       >
         {countsQuery.data ? (
-          <FirstUseMessage icon="bookmark" title={text.emptyTitle} message={text.emptyMessage}>
+          <FirstUseMessage
+            illustration={<PlaceIllustration icon="bookmark" />}
+            title={text.emptyTitle}
+            message={text.emptyMessage}
+          >
             <Button
               icon="add"
               label={text.add}

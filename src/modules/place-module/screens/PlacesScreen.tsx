@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FirstUseMessage } from '@/components/FirstUseMessage';
 import { IconButton } from '@/components/IconButton';
 import { ReadStatus } from '@/components/ReadStatus';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -10,7 +11,7 @@ import { strings } from '@/constants/translations/en';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { DraftReminders } from '@/modules/visit-module/components/DraftReminders';
 
-import { FirstUseMessage } from '../components/FirstUseMessage';
+import { PlaceIllustration } from '../components/PlaceIllustration';
 import { PlaceList } from '../components/PlaceList';
 import { PlaceSearchInput } from '../components/PlaceSearchInput';
 import { usePlaceCounts } from '../hooks/usePlaceCounts';
@@ -37,7 +38,11 @@ export function PlacesScreen({ reminder }: PlacesScreenProps): ReactElement {
         header={<ScreenHeader title={text.title} subtitle={text.subtitle} />}
       >
         {countsQuery.data ? (
-          <FirstUseMessage icon="restaurant" title={text.empty.title} message={text.empty.message}>
+          <FirstUseMessage
+            illustration={<PlaceIllustration icon="restaurant" />}
+            title={text.empty.title}
+            message={text.empty.message}
+          >
             <Button
               icon="add"
               label={text.add}

@@ -32,5 +32,6 @@ export function createPreviewDependencies(diaryName: string): AppDependencies {
     printToPdf: printPreviewPdf,
     sharing: previewSharing,
     DateTimePicker: PreviewDateTimePicker,
+    setNativeAppearance: () => undefined,
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { setNativeAppearance } from './appearance';
 import { connectivity, type Connectivity } from './connectivity';
 import { computeSha256, createId } from './crypto';
 import { DateTimePicker, type DateTimePickerProps } from './DateTimePicker';
@@ -32,6 +33,7 @@ export interface AppDependencies {
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   locale: DeviceLocale;
+  setNativeAppearance: typeof setNativeAppearance;
   computeSha256(bytes: Uint8Array): Promise<string>;
   createId(): string;
   getNow(): Date;
@@ -54,6 +56,7 @@ export function createPhoneDependencies(diaryName: string, files: FileStore): Ap
     MapView: null,
     DateTimePicker,
     locale: readDeviceLocale(),
+    setNativeAppearance,
     computeSha256,
     createId,
     getNow: () => new Date(),

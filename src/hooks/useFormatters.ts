@@ -8,6 +8,8 @@ import {
 } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
+import { useToday } from './useToday';
+
 export interface Formatters {
   formatMoney(amountMinor: number, currency: string, fractionDigits?: number): string;
   formatRelativeDay(localTime: LocalTime): string;
@@ -16,15 +18,16 @@ export interface Formatters {
   formatClockTime(localTime: LocalTime): string;
 }
 
-/** Binds the formatting utilities to the phone's locale and clock. */
+/** Binds the formatting utilities to the phone's locale and today's date. */
 export function useFormatters(): Formatters {
-  const { locale, getNow } = useRuntime();
+  const { locale } = useRuntime();
+  const now = new Date(`${useToday()}T12:00:00`);
   return {
     formatMoney: (amountMinor, currency, fractionDigits) =>
       formatMoney(amountMinor, currency, locale.languageTag, fractionDigits),
-    formatRelativeDay: (localTime) => formatRelativeDay(localTime, getNow()),
-    formatShortDay: (localTime) => formatShortDay(localTime, getNow()),
-    formatLongDay: (localTime) => formatLongDay(localTime, getNow()),
+    formatRelativeDay: (localTime) => formatRelativeDay(localTime, now),
+    formatShortDay: (localTime) => formatShortDay(localTime, now),
+    formatLongDay: (localTime) => formatLongDay(localTime, now),
     formatClockTime: (localTime) => formatClockTime(localTime, locale.uses24HourClock),
   };
 }

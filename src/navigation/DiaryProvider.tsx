@@ -35,12 +35,15 @@ export function DiaryProvider({ dependencies, children }: DiaryProviderProps): R
     if (isSettled) hideSplashScreen();
   }, [isSettled]);
 
+  const appearance = data?.settings.appearance ?? 'system';
+  useEffect(() => dependencies.setNativeAppearance(appearance), [dependencies, appearance]);
+
   if (!data)
     return error && <FailureScreen {...describeOpenError(error)} onRetry={() => void refetch()} />;
   return (
     <RuntimeContext value={data.runtime}>
       <SettingsContext value={data.settings}>
-        <AppearanceContext value={data.settings.appearance}>{children}</AppearanceContext>
+        <AppearanceContext value={appearance}>{children}</AppearanceContext>
       </SettingsContext>
     </RuntimeContext>
   );

@@ -1,6 +1,7 @@
 import { buildItem, buildPlace, buildVisit } from '@dev/diaries/record-builders';
 import { enterText, pressButton, pressTab, renderApp } from '@test/support/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 const SEARCH_LABEL = 'Search places, dishes and notes';
 
@@ -106,4 +107,13 @@ test('the empty Places tab leads to Explore', async () => {
   await pressButton('Explore nearby');
 
   expect(screen.getByRole('tab', { name: 'Explore' })).toBeSelected();
+});
+
+test('"Yesterday" becomes a date when the app returns a day later', async () => {
+  const device = await renderApp(records);
+
+  device.clock.nowMs += 24 * 60 * 60 * 1000;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText('9 Jan')).toBeOnTheScreen();
 });

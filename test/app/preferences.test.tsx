@@ -59,3 +59,12 @@ test('the dark appearance survives a restart', async () => {
 
   expect(await screen.findByText('Harbour Noodle Bar')).toHaveStyle({ color: '#f1f5f9' });
 });
+
+test("the system's keyboard and pickers follow the chosen appearance", async () => {
+  const device = await openSettings();
+
+  await pressButton('Appearance, System');
+  await pressButton('Dark');
+
+  expect(device.setNativeAppearance).toHaveBeenLastCalledWith('dark');
+});

@@ -82,6 +82,7 @@ export async function createTestDevice(
       <TextInput aria-label={`Choose ${mode}`} value={value} onChangeText={onChange} />
     ),
     locale: { languageTag: 'en-GB', regionCurrency: 'GBP', uses24HourClock: true },
+    setNativeAppearance: jest.fn(),
     computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
     getNow,

@@ -13,7 +13,7 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getCuisineIcon } from '@/utils/cuisine-icon';
 import { joinDetails } from '@/utils/text';
 
-import { useToday } from '../hooks/useToday';
+import { useToday } from '@/hooks/useToday';
 import { readAnniversaryVisits } from '../repository/timeline-repository';
 import { ThumbnailRow } from './ThumbnailRow';
 

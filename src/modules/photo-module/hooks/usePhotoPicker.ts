@@ -11,7 +11,7 @@ const text = strings.photo;
  * denial or a failure itself, and then resolves to no images.
  */
 export function usePhotoPicker(): (maxCount: number) => Promise<PickedImage[]> {
-  const { photoPicker } = useRuntime();
+  const { photoPicker, files } = useRuntime();
   const { showMenu, showToast } = useFeedback();
   const { offerSystemSettings } = useLinks();
 
@@ -37,6 +37,7 @@ export function usePhotoPicker(): (maxCount: number) => Promise<PickedImage[]> {
     }
     // The file chooser of older Android versions ignores the selection limit.
     if (result.length > maxCount) showToast(text.limit);
+    await Promise.allSettled(result.slice(maxCount).map(({ uri }) => files.deleteCachedCopy(uri)));
     return result.slice(0, maxCount);
   };
 }

@@ -44,7 +44,8 @@ export function PlaceDetailScreen({
 
   const place = query.data;
   if (!place) return <RecordStatusScreen title={text.title} query={query} />;
-  const tab = route.params.tab ?? (place.dishCount > 0 ? 'menu' : 'visits');
+  const defaultTab = place.dishCount > 0 ? 'menu' : 'visits';
+  const tab = searchText === null ? (route.params.tab ?? defaultTab) : 'menu';
 
   function endMenuModes(): void {
     setSearchText(null);

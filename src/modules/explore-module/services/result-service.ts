@@ -8,7 +8,7 @@ import {
 
 import type { SearchResult } from '../utils/search-replies';
 
-export interface SaveOutcome {
+interface SaveOutcome {
   /** `stored` and `duplicate` write nothing, and `placeId` is then the existing place. */
   status: 'created' | 'stored' | 'duplicate';
   placeId: string;

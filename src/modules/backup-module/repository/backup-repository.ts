@@ -69,9 +69,13 @@ export function readDatabaseSize(executor: SqlExecutor): Promise<number> {
   );
 }
 
-/** Foreign keys cascade from places to every table but settings. The caller inserts new settings. */
+/**
+ * Foreign keys cascade from places to every table but settings, whose row the caller inserts again.
+ * The large tables go first because a cascade visits their pages in random order.
+ */
 export function deleteAllRows(transaction: SqlExecutor): Promise<void> {
-  return transaction.executeScript('DELETE FROM places; DELETE FROM settings');
+  const tables = ['photos', 'items', 'visits', 'dishes', 'places', 'settings'];
+  return transaction.executeScript(tables.map((table) => `DELETE FROM ${table}`).join(';'));
 }
 
 /** Leaves no deleted content in the database file or its write-ahead log. */

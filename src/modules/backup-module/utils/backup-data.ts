@@ -53,8 +53,10 @@ export async function parseBackupData(
     const records = new Map<string, Value>();
     for (const [index, value] of data[table].entries()) {
       const path = `${table}[${index}]`;
+      const fields = omitNullFields(value);
       // Records without a sortIndex keep the order that they have in the file.
-      const record = parseValue(schema, mergeNonNullFields({ sortIndex: index }, value), path);
+      fields.sortIndex ??= index;
+      const record = parseValue(schema, fields, path);
       if (records.has(record.id)) throw new BackupError('duplicateId', `${path}.id`);
       checkRecord(record, path);
       records.set(record.id, record);
@@ -94,7 +96,7 @@ export async function parseBackupData(
     visits: [...visits.values()],
     items: [...items.values()],
     photos: [...photos.values()],
-    settings: parseValue(settingsSchema, mergeNonNullFields({}, data.settings), 'settings'),
+    settings: parseValue(settingsSchema, omitNullFields(data.settings), 'settings'),
   };
 }
 
@@ -103,7 +105,8 @@ function assertReference(isValid: boolean, path: string): void {
 }
 
 /** Treats a null field as a missing one, so that it takes its default. */
-function mergeNonNullFields(defaults: object, value: unknown): unknown {
-  const fields = Object.entries(value ?? {}).filter(([, field]) => field !== null);
-  return { ...defaults, ...Object.fromEntries(fields) };
+function omitNullFields(value: unknown): Record<string, unknown> {
+  const fields: Record<string, unknown> = { ...(value as object) };
+  for (const name in fields) fields[name] ??= undefined;
+  return fields;
 }

@@ -10,9 +10,14 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.dishmark', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.dishmark',
+    buildNumber: '1',
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: 'app.dishmark',
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       backgroundImage: './assets/adaptive-icon-background.png',

@@ -1,4 +1,5 @@
 import type { FileDirectory, FileReader } from '@/adapters/file-store';
+import { concatenateBytes } from '@/modules/backup-module/utils/bytes';
 
 export interface MemoryFile {
   bytes: Uint8Array;
@@ -35,7 +36,7 @@ export function createMemoryDirectory(
       await writeBytes(fileName, new Uint8Array());
       return {
         appendBytes: async (bytes) => void chunks.push(bytes.slice()),
-        close: () => writeBytes(fileName, concatenateChunks(chunks)),
+        close: () => writeBytes(fileName, concatenateBytes(chunks)),
       };
     },
     deleteFile: async (fileName) => void files.delete(fileName),
@@ -48,14 +49,4 @@ export function createMemoryReader(bytes: Uint8Array): FileReader {
     readRange: async (offset, length) => bytes.slice(offset, offset + length),
     close: async () => undefined,
   };
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

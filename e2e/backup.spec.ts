@@ -20,7 +20,7 @@ async function readRecords(archive: Buffer) {
   return { places, visits, items, photos };
 }
 
-test('a backup brings the diary back after Delete all data and a reload', async ({ page }) => {
+test('a backup restores the diary after Delete all data and a reload', async ({ page }) => {
   await openPreview(page, { diary: 'demo' });
   await pressTab(page, 'Settings');
   const archive = await createArchive(page);

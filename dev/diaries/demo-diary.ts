@@ -1,5 +1,5 @@
 import type { Item, ItemFlag, ItemKind, Place } from '@/types/records';
-import { DAY_MS, getLocalDate, toInstant, toLocalTime } from '@/utils/dates';
+import { MS_PER_DAY, getLocalDate, toInstant, toLocalTime } from '@/utils/dates';
 import { calculateTipMinor } from '@/utils/money';
 
 import demoPlaces from './demo-places.json';
@@ -40,10 +40,10 @@ export function createDemoDiary(now: Date): SampleDiary {
     const { fields, visitCount, currency, utcOffsetMinutes } = demoPlace;
     const placeId = `place-${placeIndex}`;
     let daysAgo = demoPlace.daysAgo;
-    let createdAt = new Date(now.getTime() - daysAgo * DAY_MS).toISOString();
+    let createdAt = new Date(now.getTime() - daysAgo * MS_PER_DAY).toISOString();
 
     for (let visitIndex = 0; visitIndex < visitCount; visitIndex++) {
-      const date = getLocalDate(toLocalTime(new Date(now.getTime() - daysAgo * DAY_MS)));
+      const date = getLocalDate(toLocalTime(new Date(now.getTime() - daysAgo * MS_PER_DAY)));
       createdAt = toInstant(
         `${date}T${random.pickElement(['12:45', '19:30', '20:15'])}`,
         utcOffsetMinutes,

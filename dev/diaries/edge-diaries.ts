@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_PHOTOS_PER_VISIT } from '@/constants/limits';
-import { DAY_MS } from '@/utils/dates';
+import { MS_PER_DAY } from '@/utils/dates';
 
 import { buildItem, buildPlace, buildVisit } from './record-builders';
 import { addPicture, createEmptySample, PICTURE_NAMES, type SampleDiary } from './sample-diary';
@@ -13,7 +13,7 @@ const LONG_DISH_NAME = padName(
 
 /** One place with one unrated visit and no photo. */
 export function createSingleVisitDiary(now: Date): SampleDiary {
-  const visitedAt = new Date(now.getTime() - DAY_MS).toISOString();
+  const visitedAt = new Date(now.getTime() - MS_PER_DAY).toISOString();
   return {
     ...createEmptySample(),
     places: [buildPlace({ createdAt: visitedAt })],
@@ -24,7 +24,7 @@ export function createSingleVisitDiary(now: Date): SampleDiary {
 
 /** Names of the maximum length, very large amounts and a visit with ten photos. */
 export function createExtremeDiary(now: Date): SampleDiary {
-  const visitedAt = new Date(now.getTime() - DAY_MS).toISOString();
+  const visitedAt = new Date(now.getTime() - MS_PER_DAY).toISOString();
   const placeFields = {
     cuisine: 'Modern European and Pan-Asian tasting menus',
     area: 'Saint Katharine and Wapping Riverside',

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/utils/dates';
+import { MS_PER_MINUTE } from '@/utils/dates';
 
 import { createRandom, type Random } from './random';
 import { buildItem, buildPhoto, buildPlace, buildVisit } from './record-builders';
@@ -75,7 +75,7 @@ export function generateDiary(placeCount: number, now: Date, seed = 1): SampleDi
         placeId,
         billMinor,
         visitedAt: new Date(
-          now.getTime() - random.nextInteger(0, SPAN_MINUTES) * MINUTE_MS,
+          now.getTime() - random.nextInteger(0, SPAN_MINUTES) * MS_PER_MINUTE,
         ).toISOString(),
         ratingFood: createRating(),
         ratingService: createRating(),

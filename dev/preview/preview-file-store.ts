@@ -2,7 +2,7 @@ import type { FileDirectory, FileStore } from '@/adapters/file-store';
 
 import { createMemoryDirectory, type MemoryFile } from '../memory-directory';
 
-export interface PreviewFileStore extends FileStore {
+interface PreviewFileStore extends FileStore {
   /** Loads the photos of earlier page loads. Call it before the first use of `photos`. */
   loadPhotos(): Promise<void>;
 }

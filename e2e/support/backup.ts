@@ -4,10 +4,16 @@ import { readFile } from 'node:fs/promises';
 import { chooseFiles, pressButton } from './preview';
 
 /** Shares the backup that is ready, which the preview turns into a download. */
-export async function downloadBackup(page: Page): Promise<Buffer> {
+export async function downloadBackup(
+  page: Page,
+  beforeConfirming?: () => Promise<void>,
+): Promise<Buffer> {
   const downloadPromise = page.waitForEvent('download');
   await pressButton(page, 'Save or share');
-  return readFile(await (await downloadPromise).path());
+  const download = await downloadPromise;
+  await beforeConfirming?.();
+  await pressButton(page, "Yes, it's saved");
+  return readFile(await download.path());
 }
 
 export function chooseBackup(page: Page, buffer: Buffer) {

@@ -40,6 +40,7 @@ export function DateTimePicker({
         onChange(mode === 'date' ? getLocalDate(localTime) : localTime.slice(11));
       }}
       onDismiss={onDismiss}
+      style={{ alignSelf: 'center' }}
     />
   );
 }

@@ -18,7 +18,9 @@ export interface SqlConnection extends SqlExecutor {
  * connection with foreign keys off, and the other lets unrelated statements interleave.
  */
 export async function openSqlConnection(databaseName: string): Promise<SqlConnection> {
-  const nativeDatabase = await openDatabaseAsync(databaseName);
+  // When Android recreates the activity, the app opens the database again. A shared native
+  // connection would be closed as soon as the first JavaScript object is garbage-collected.
+  const nativeDatabase = await openDatabaseAsync(databaseName, { useNewConnection: true });
   return {
     query: (sql, parameters = []) => nativeDatabase.getAllAsync(sql, parameters),
     async run(sql, parameters = []) {

@@ -37,5 +37,5 @@ export function GroupHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
+  heading: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs / 2 },
 });

@@ -15,7 +15,6 @@ interface SearchInputProps {
   isInHeader?: boolean;
   autoFocus?: boolean;
   onChangeText(text: string): void;
-  onSubmit?: () => void;
 }
 
 const MAX_SEARCH_LENGTH = 200;
@@ -26,7 +25,6 @@ export function SearchInput({
   isInHeader,
   autoFocus,
   onChangeText,
-  onSubmit,
 }: SearchInputProps): ReactElement {
   const palette = usePalette();
   const hintColor = isInHeader ? 'onHeaderMuted' : 'mutedText';
@@ -51,7 +49,7 @@ export function SearchInput({
         autoCorrect={false}
         returnKeyType="search"
         onChangeText={onChangeText}
-        onSubmitEditing={() => onSubmit?.()}
+
         style={[styles.input, { color: isInHeader ? palette.onHeader : palette.text }]}
       />
       {value !== '' && (

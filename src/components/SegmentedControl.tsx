@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/palette';
 import { BAR_MAX_FONT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
@@ -7,6 +7,9 @@ import { usePalette } from '@/context/preferences';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** iOS has no trait for one tab: VoiceOver announces the children of a `tabbar` as tabs. */
+export const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const VARIANTS = {
   body: { track: 'neutralTint', text: 'mutedText', thumb: 'selectedSegment', thumbText: 'text' },
@@ -35,7 +38,7 @@ export function SegmentedControl<Value>({
   const colors = VARIANTS[variant];
   return (
     <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      accessibilityRole={role === 'tab' ? TAB_LIST_ROLE : 'radiogroup'}
       aria-label={label}
       style={[styles.track, { backgroundColor: palette[colors.track] }]}
     >
@@ -50,7 +53,11 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: palette[colors.thumb] }]}>
+            {/* Android would flatten an unselected thumb, and recreate it without its radius. */}
+            <View
+              collapsable={false}
+              style={[styles.thumb, isSelected && { backgroundColor: palette[colors.thumb] }]}
+            >
               <AppText
                 variant="label"
                 color={isSelected ? colors.thumbText : colors.text}

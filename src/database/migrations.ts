@@ -4,7 +4,7 @@ import { INITIAL_SCHEMA } from './schema';
 /** Script `n` upgrades version `n` to `n + 1`. Append only: never edit a released script. */
 const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerSchemaError extends Error {
   constructor(

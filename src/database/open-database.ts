@@ -4,12 +4,14 @@ import { createDatabase, type Database } from './database';
 import { applyMigrations, readSchemaVersion } from './migrations';
 import { insertInitialSettings } from './settings-repository';
 
-export interface OpenedDatabase {
+interface OpenedDatabase {
   database: Database;
   wasCreated: boolean;
 }
 
+/** The page cache is limited to 32 MB, which holds the whole of a heavy diary. */
 const CONNECTION_PRAGMAS = `
+  PRAGMA cache_size = -32000;
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;

@@ -1,6 +1,8 @@
 import type { SqlExecutor } from '@/adapters/sql-connection';
 import { RATING_CATEGORIES } from '@/types/records';
 
+import { selectOverallRating } from './overall-rating';
+
 /** "Most recent" is the latest `visitedAt`, never the last edit. */
 export const LATEST_VISIT_FIRST = 'visits.visitedAt DESC, visits.createdAt DESC, visits.id DESC';
 export const LATEST_ITEM_FIRST = `${LATEST_VISIT_FIRST}, items.sortIndex DESC, items.id DESC`;
@@ -26,13 +28,8 @@ const UPDATE_PLACE_AGGREGATES = `
     )
   WHERE id IN ${PLACE_IDS}`;
 
-/** Rounding to 12 digits makes equal means compare equal, whatever their binary error. */
 const UPDATE_OVERALL_RATING = `
-  UPDATE places SET overallRating = (
-    SELECT round(avg(rating), 12) FROM (
-      ${RATING_CATEGORIES.map((category) => `SELECT places.${category} AS rating`).join(' UNION ALL ')}
-    )
-  )
+  UPDATE places SET overallRating = ${selectOverallRating((category) => category)}
   WHERE id IN ${PLACE_IDS}`;
 
 const INSERT_DISHES = `

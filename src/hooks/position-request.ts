@@ -1,8 +1,8 @@
 import type { DeviceLocation } from '@/adapters/device-location';
 import type { Coordinates } from '@/utils/distance';
-import { withTimeout } from '@/utils/timeout';
+import { applyTimeout } from '@/utils/timeout';
 
-export type PositionResult =
+type PositionResult =
   | { status: 'located'; position: Coordinates }
   | { status: 'denied' | 'blocked' | 'servicesOff' | 'timeout' };
 
@@ -17,7 +17,7 @@ export async function requestPosition(location: DeviceLocation): Promise<Positio
       return { status: permission === 'blocked' ? 'blocked' : 'denied' };
     return {
       status: 'located',
-      position: await withTimeout(location.readPosition(), POSITION_TIMEOUT_MS),
+      position: await applyTimeout(location.readPosition(), POSITION_TIMEOUT_MS),
     };
   } catch {
     // A fix that fails has the same remedy as one that is late: retry.

@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
 
 import { strings } from '@/constants/translations/en';
 import { useFeedback } from '@/context/feedback';
 import { useRuntime, type Runtime } from '@/context/runtime';
 
 import { DIARY_QUERY_KEY } from './useDiaryQuery';
+import { useExclusiveAction } from './useExclusiveAction';
 
-export interface DiaryWrite {
+interface DiaryWrite {
   isWriting: boolean;
   /**
    * Runs `write`, calls `onSuccess` and refreshes every read; a failure calls `onFailure`,
@@ -34,21 +34,16 @@ export function useDiaryWrite(): DiaryWrite {
   const runtime = useRuntime();
   const refreshDiary = useRefreshDiary();
   const { showToast } = useFeedback();
-  const [isWriting, setIsWriting] = useState(false);
-  const isLockedRef = useRef(false);
+  const { isRunning, runExclusive } = useExclusiveAction();
 
   return {
-    isWriting,
-    async runWrite(write, onSuccess, onFailure = showToast) {
-      if (isLockedRef.current) return;
-      isLockedRef.current = true;
-      setIsWriting(true);
-      const [outcome] = await Promise.allSettled([write(runtime)]);
-      if (outcome.status === 'fulfilled') onSuccess?.(outcome.value);
-      else onFailure(strings.common.errors.write);
-      await refreshDiary();
-      isLockedRef.current = false;
-      setIsWriting(false);
-    },
+    isWriting: isRunning,
+    runWrite: (write, onSuccess, onFailure = showToast) =>
+      runExclusive(async () => {
+        const [outcome] = await Promise.allSettled([write(runtime)]);
+        if (outcome.status === 'fulfilled') onSuccess?.(outcome.value);
+        else onFailure(strings.common.errors.write);
+        await refreshDiary();
+      }),
   };
 }

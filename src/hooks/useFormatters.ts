@@ -10,7 +10,7 @@ import { formatMoney } from '@/utils/money';
 
 import { useToday } from './useToday';
 
-export interface Formatters {
+interface Formatters {
   formatMoney(amountMinor: number, currency: string, fractionDigits?: number): string;
   formatRelativeDay(localTime: LocalTime): string;
   formatShortDay(localTime: LocalTime): string;

@@ -5,7 +5,7 @@ import { useFeedback } from '@/context/feedback';
 import { useRuntime } from '@/context/runtime';
 import { createDirectionsUrl, type Destination } from '@/utils/urls';
 
-export interface LinkActions {
+interface LinkActions {
   openUrl(url: string): void;
   openDirections(destination: Destination): void;
   openSystemSettings(): void;

@@ -44,7 +44,8 @@ export function RootNavigator(): ReactElement {
         <RootStack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}
-          options={{ animation: 'fade' }}
+          // On iOS 26, panning a zoomed photo would otherwise start the swipe back.
+          options={{ animation: 'fade', fullScreenGestureEnabled: false }}
         />
       </RootStack.Navigator>
     </NavigationContainer>

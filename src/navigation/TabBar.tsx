@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { TAB_LIST_ROLE } from '@/components/SegmentedControl';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
@@ -25,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const palette = usePalette();
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       style={[
         styles.bar,
         {

@@ -7,7 +7,7 @@ import {
   formatShortDay,
   getLocalDate,
   getUtcOffsetMinutes,
-  MINUTE_MS,
+  MS_PER_MINUTE,
   toInstant,
   toLocalTime,
 } from './dates';
@@ -42,7 +42,7 @@ test('any instant is unchanged after two conversions to local time and back', ()
   const offsets = fc.integer({ min: -720, max: 840 });
   fc.assert(
     fc.property(minutes, offsets, (minute, offset) => {
-      const instant = new Date(minute * MINUTE_MS).toISOString();
+      const instant = new Date(minute * MS_PER_MINUTE).toISOString();
       const convertInstant = (value) => toInstant(toLocalTime(value, offset), offset);
       expect(convertInstant(convertInstant(instant))).toBe(instant);
     }),

@@ -3,8 +3,8 @@ import { strings } from '@/constants/translations/en';
 /** A wall-clock time without a zone, "2027-01-09T19:30". Its text order is chronological. */
 export type LocalTime = string;
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** Returns the offset of the phone's zone at `instant`, positive east of UTC. */
 export function getUtcOffsetMinutes(instant: Date): number {
@@ -16,14 +16,14 @@ export function toLocalTime(
   instant: Date | string,
   utcOffsetMinutes = getUtcOffsetMinutes(new Date(instant)),
 ): LocalTime {
-  return new Date(new Date(instant).getTime() + utcOffsetMinutes * MINUTE_MS)
+  return new Date(new Date(instant).getTime() + utcOffsetMinutes * MS_PER_MINUTE)
     .toISOString()
     .slice(0, 16);
 }
 
 /** Returns the ISO instant at which a clock at `utcOffsetMinutes` shows `localTime`. */
 export function toInstant(localTime: LocalTime, utcOffsetMinutes: number): string {
-  return new Date(parseAsUtc(localTime).getTime() - utcOffsetMinutes * MINUTE_MS).toISOString();
+  return new Date(parseAsUtc(localTime).getTime() - utcOffsetMinutes * MS_PER_MINUTE).toISOString();
 }
 
 /** Returns the "YYYY-MM-DD" part. */
@@ -34,7 +34,7 @@ export function getLocalDate(localTime: LocalTime): string {
 /** Returns "Today", "Yesterday", "2 Jan" in the year of `now`, or "19 Dec 2026". */
 export function formatRelativeDay(localTime: LocalTime, now: Date): string {
   const today = getLocalDate(toLocalTime(now));
-  const dayCount = (Date.parse(today) - Date.parse(getLocalDate(localTime))) / DAY_MS;
+  const dayCount = (Date.parse(today) - Date.parse(getLocalDate(localTime))) / MS_PER_DAY;
   if (dayCount === 0) return strings.dates.today;
   if (dayCount === 1) return strings.dates.yesterday;
   return formatShortDay(localTime, now);

@@ -1,7 +1,6 @@
-import type { Coordinates } from './distance';
+import { RADIANS_PER_DEGREE, type Coordinates } from './distance';
 
 const METRES_PER_DEGREE = 111_195;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns how many degrees a circle extends from `center`. Around a pole, `lng` is 180. */
 export function calculateDegreeSpan(center: Coordinates, radiusM: number): Coordinates {

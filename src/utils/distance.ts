@@ -9,7 +9,7 @@ export interface OptionalCoordinates {
 }
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function getCoordinates({ lat, lng }: OptionalCoordinates): Coordinates | null {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;

@@ -15,14 +15,14 @@ function renderWithVisits(count) {
   return renderApp({ places: [buildPlace()], visits: buildVisits(count) });
 }
 
-test('nine visits in no backup bring no reminder', async () => {
+test('nine visits in no backup show no reminder', async () => {
   await renderWithVisits(9);
   await screen.findByRole('button', { name: /^Harbour Noodle Bar/ });
 
   expect(screen.queryByText(/not backed up/)).not.toBeOnTheScreen();
 });
 
-test('ten visits in no backup bring a reminder', async () => {
+test('ten visits in no backup show a reminder', async () => {
   await renderWithVisits(10);
 
   expect(await screen.findByText('10 visits not backed up')).toBeOnTheScreen();
@@ -38,7 +38,7 @@ test('following the reminder and making a backup removes it', async () => {
   expect(screen.queryByText(/not backed up/)).not.toBeOnTheScreen();
 });
 
-test('a dismissal outlasts a restart', async () => {
+test('a dismissal persists across a restart', async () => {
   const device = await renderWithVisits(10);
   await pressButton('Not now');
 

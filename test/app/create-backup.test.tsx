@@ -121,3 +121,16 @@ test('a failed save to a directory is reported, and the backup can still be shar
   expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't save to that folder/);
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
 });
+
+test('a shared backup that was not saved does not count, and is offered again', async () => {
+  const device = await openSettings();
+  await pressButton('Create backup');
+  await pressButton('Save or share');
+
+  await pressButton('Not yet');
+
+  expect(screen.getByRole('button', { name: 'Save or share' })).toBeOnTheScreen();
+  expect(await device.database.query('SELECT lastBackupAt FROM settings')).toEqual([
+    { lastBackupAt: null },
+  ]);
+});

@@ -120,3 +120,12 @@ test('the shared text has no notes or spending', async () => {
     'What to order at Harbour Noodle Bar\n\nOrder:\n• Pad Thai (4.5/5)\n\nAlso tried:\n• Phad Thai\n\nSkip:\n• Tea (1.0/5)',
   );
 });
+
+test('a second tap on Save does not confirm a merge', async () => {
+  const device = await openMenu();
+  await renameDish(/^Phad Thai/, 'Pad Thai');
+
+  await pressButton('Save');
+
+  expect(await readDishNames(device)).toEqual(['Pad Thai', 'Phad Thai', 'Tea']);
+});

@@ -69,7 +69,7 @@ test("the Notes tab has the place's notes and each visit's notes with its date",
   ).toBeOnTheScreen();
 });
 
-test('the delete confirmation names what goes', async () => {
+test('the delete confirmation states the visit and photo counts', async () => {
   await renderApp(records);
   await openPlace();
 
@@ -113,4 +113,14 @@ test('the viewer opens on the tapped photo and moves to its neighbour', async ()
   await pressButton('Previous photo');
 
   expect(screen.getByText('Photo 1 of 2')).toBeOnTheScreen();
+});
+
+test('a visit that was opened from the Journal leads to its place', async () => {
+  await renderApp(records);
+  await pressTab('Journal');
+  await pressButton(/Window table/);
+
+  await pressButton('View place');
+
+  expect(await screen.findByRole('button', { name: 'Add visit' })).toBeOnTheScreen();
 });

@@ -155,3 +155,34 @@ test('an edit changes only the edited field', async () => {
     { ...place, area: 'Soho', updatedAt: expect.stringMatching(/^2027-01-10/) },
   ]);
 });
+
+test("a second map link replaces the first one's name and position", async () => {
+  const device = await startPlace({ 'Map link': 'https://maps.apple.com/?ll=51.5,-0.1&q=Wrong' });
+
+  await enterText('Map link', 'https://maps.apple.com/?q=Right');
+
+  expect(await saveAndReadPlaces(device)).toMatchObject([{ name: 'Right', lat: null, lng: null }]);
+});
+
+test("another saved place's map link gets the duplicate warning", async () => {
+  await startPlace(
+    { Name: 'Kaze', 'Map link': 'https://maps.google.com/?cid=7' },
+    { places: [buildPlace({ externalId: 'google:7' })] },
+  );
+
+  await pressButton('Save place');
+
+  expect(screen.getByText('Harbour Noodle Bar is in your diary.')).toBeOnTheScreen();
+});
+
+test("changing a stored place's map link changes its id", async () => {
+  const device = await renderApp({
+    places: [buildPlace({ externalId: 'google:7', mapUrl: 'https://maps.google.com/?cid=7' })],
+  });
+  await openPlace();
+  await pressButton('Edit place');
+
+  await enterText('Map link', 'https://maps.google.com/?cid=8');
+
+  expect(await saveAndReadPlaces(device)).toMatchObject([{ externalId: 'google:8' }]);
+});

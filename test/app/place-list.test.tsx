@@ -1,4 +1,5 @@
 import { buildItem, buildPlace, buildVisit } from '@dev/diaries/record-builders';
+import { deleteAllData } from '@test/support/backup-flows';
 import { enterText, pressButton, pressTab, renderApp } from '@test/support/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -116,4 +117,19 @@ test('"Yesterday" becomes a date when the app returns a day later', async () => 
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
   expect(await screen.findByText('9 Jan')).toBeOnTheScreen();
+});
+
+test('Delete all data also clears the search', async () => {
+  await renderApp(records);
+  await enterText(SEARCH_LABEL, 'haggis');
+  await pressTab('Settings');
+  await deleteAllData();
+
+  await pressTab('Places');
+  await pressButton('Add place');
+  await enterText('Name', 'Bar Almendra');
+  await pressButton('Save place');
+  await pressButton('Back');
+
+  expect(getRowNames()).toEqual(['Bar Almendra']);
 });

@@ -5,6 +5,7 @@ import {
   saveAndReadRecords,
   startItem,
 } from '@test/support/diary-steps';
+import { createDeferred } from '@test/support/explore';
 import { enterText, pressButton, renderApp, restartApp } from '@test/support/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -61,7 +62,7 @@ test('a photo taken while Android destroyed the activity joins the draft', async
   expect((await saveAndReadRecords(device)).photos).toHaveLength(1);
 });
 
-test('Save removes the draft, and no late autosave brings it back', async () => {
+test('Save removes the draft, and no late autosave recreates it', async () => {
   const device = await startVisit();
   await enterText('Notes', 'Window table');
   await waitPastAutosave();
@@ -126,4 +127,18 @@ test('a failed save keeps the form and its draft', async () => {
 
   expect(screen.getByLabelText('Bill')).toHaveDisplayValue('40');
   expect(await readDrafts(device)).toHaveLength(1);
+});
+
+test('"Finish later" keeps a photo that is still being imported', async () => {
+  const device = await startVisit();
+  const encoding = createDeferred();
+  device.encodeJpeg.mockReturnValueOnce(encoding.promise);
+  await addLibraryPhotos(device, [null]);
+  await pressButton('Close');
+  await pressButton('Finish later');
+
+  encoding.resolve({ uri: device.addCachedCopy('JPEG'), width: 4, height: 3 });
+  await pressButton('Add visit');
+
+  expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
 });

@@ -195,3 +195,16 @@ test('a Tokyo visit at New Year is unchanged after two saves in Kuwait', async (
     updatedAt: expect.stringMatching(/^2027-01-10/),
   });
 });
+
+test('correcting a saved bill keeps the tip that was paid', async () => {
+  const device = await renderApp({
+    places: [buildPlace()],
+    visits: [buildVisit({ billMinor: 4000, tipMinor: 400 })],
+  });
+  await openVisit();
+  await pressButton('Edit visit');
+
+  await enterText('Bill', '44');
+
+  expect(await saveAndReadVisit(device)).toMatchObject({ billMinor: 4400, tipMinor: 400 });
+});

@@ -163,3 +163,12 @@ test('the bill can be filled from the sum of the items', async () => {
 
   expect(screen.getByLabelText('Bill')).toHaveDisplayValue('25.50');
 });
+
+test('an item can have a negative price', async () => {
+  const device = await startVisit();
+
+  await startItem('Voucher');
+  await enterText('Price', '-2.00');
+
+  expect(await saveAndReadNewItems(device)).toMatchObject([{ priceMinor: -200 }]);
+});

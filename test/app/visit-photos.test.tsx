@@ -131,3 +131,13 @@ test('Discard keeps the stored photos and deletes the added ones', async () => {
 
   expect([...device.photoFiles.keys()]).toEqual(['photo-1.jpg']);
 });
+
+test('Save is disabled until the picker has delivered its images', async () => {
+  const device = await startVisit();
+  device.photoPicker.pickFromLibrary.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  expect(screen.getByRole('button', { name: 'Save visit' })).toBeDisabled();
+});

@@ -79,7 +79,7 @@ async function saveRandomVisit(
 export const OPERATIONS: Record<string, (simulation: Simulation) => Promise<void>> = {
   async addPlace({ device, model, stepIndex }) {
     const fields = { name: `Place ${stepIndex}`, status: 'idea' } as const;
-    model.places.push({ ...fields, id: (await createPlace(device, fields)).placeId });
+    model.places.push({ ...fields, id: await createPlace(device, fields) });
   },
   async editPlace({ device, model, random, stepIndex }) {
     const place = random.pickElement(model.places);

@@ -5,6 +5,7 @@ import { enterText, pressButton } from './render-app';
 export async function shareBackup(device): Promise<Uint8Array> {
   await pressButton('Create backup');
   await pressButton('Save or share');
+  await pressButton("Yes, it's saved");
   const [{ fileName }] = device.sharing.shareFile.mock.lastCall;
   return device.files.temporary.readBytes(fileName);
 }

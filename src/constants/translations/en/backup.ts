@@ -1,4 +1,4 @@
-import { formatCount } from '../plural';
+import { formatCount, formatInteger } from '../numbers';
 
 const SIZE_UNITS = ['KB', 'MB', 'GB', 'TB'];
 
@@ -56,6 +56,13 @@ export const backup = {
     missingPhotosMessage: 'Missing from this phone. Everything else is in the backup.',
     saved: 'Backup saved to your folder.',
   },
+  afterShare: {
+    title: 'Did you save it?',
+    message:
+      "Dishmark can't see where the file went. It only counts as a backup once it's off this phone.",
+    yes: "Yes, it's saved",
+    no: 'Not yet',
+  },
   confirm: {
     title: 'Replace your diary?',
     formatMessage: (day: string, time: string) =>
@@ -65,7 +72,7 @@ export const backup = {
     tables: { places: 'Places', visits: 'Visits', items: 'Dishes', photos: 'Photos' },
     formatRowLabel: (table: string, phoneCount: string, backupCount: string) =>
       `${table}: ${phoneCount} on this phone, ${backupCount} in the backup`,
-    formatNumber: (count: number) => count.toLocaleString('en-GB'),
+    formatNumber: formatInteger,
     formatNewerVisits: (count: number) => `${formatCount(count, 'newer visit')} will be lost`,
     newerVisitsMessage: 'Added or edited on this phone.',
     action: 'Replace diary',

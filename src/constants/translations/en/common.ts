@@ -1,4 +1,4 @@
-import { formatCount } from '../plural';
+import { formatCount } from '../numbers';
 
 export const common = {
   appName: 'Dishmark',

@@ -1,9 +1,7 @@
-import { formatCount } from '../plural';
-
-const numberFormat = new Intl.NumberFormat('en-GB');
+import { formatCount, formatInteger } from '../numbers';
 
 export const insights = {
-  formatNumber: (value: number) => numberFormat.format(value),
+  formatNumber: (value: number) => formatInteger(value),
   year: 'Year',
   formatYearButton: (year: number) => `Year, ${year}`,
   visits: 'Visits',

@@ -1,4 +1,4 @@
-import { formatCount } from '../plural';
+import { formatCount } from '../numbers';
 import { insights } from './journal-insights';
 
 export const journal = {

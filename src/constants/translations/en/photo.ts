@@ -1,5 +1,5 @@
 import { MAX_PHOTOS_PER_VISIT } from '../../limits';
-import { formatCount } from '../plural';
+import { formatCount } from '../numbers';
 
 export const photo = {
   title: 'Photos',

@@ -1,6 +1,4 @@
-import { formatCount } from '../plural';
-
-const countFormat = new Intl.NumberFormat('en-GB');
+import { formatCount, formatInteger } from '../numbers';
 
 export const placeImport = {
   title: 'Import places',
@@ -98,9 +96,9 @@ export const placeImport = {
       saved: 'These are in your diary already, and stay as they are.',
       skipped: "These rows won't be added.",
     },
-    formatSection: (label: string, count: number) => `${label} ${countFormat.format(count)}`,
+    formatSection: (label: string, count: number) => `${label} ${formatInteger(count)}`,
     formatSelection: (selectedCount: number, count: number) =>
-      `${countFormat.format(selectedCount)} of ${countFormat.format(count)} selected`,
+      `${formatInteger(selectedCount)} of ${formatInteger(count)} selected`,
     selectAll: 'Select all',
     selectNone: 'Select none',
     nothingNew: 'Nothing new in this file',

@@ -1,4 +1,4 @@
-import { formatCount } from '../plural';
+import { formatCount } from '../numbers';
 
 export const visit = {
   title: 'Visit',
@@ -68,6 +68,7 @@ export const visit = {
     discardMessage: 'What you entered, and any photos you added to it, will be removed.',
   },
   detail: {
+    viewPlace: 'View place',
     edit: 'Edit visit',
     delete: 'Delete visit',
     deleteTitle: 'Delete this visit?',

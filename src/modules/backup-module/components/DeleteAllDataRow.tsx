@@ -10,11 +10,13 @@ import { strings } from '@/constants/translations/en';
 import { useFeedback } from '@/context/feedback';
 import { useDiaryWrite } from '@/hooks/useDiaryWrite';
 
+import { useResetOtherTabs } from '../hooks/useResetOtherTabs';
 import { eraseAllData } from '../services/erase-service';
 
 export function DeleteAllDataRow(): ReactElement {
   const { showToast } = useFeedback();
   const { isWriting, runWrite } = useDiaryWrite();
+  const resetOtherTabs = useResetOtherTabs();
   const [isVisible, setIsVisible] = useState(false);
   const [typedText, setTypedText] = useState('');
   const [hasFailed, setHasFailed] = useState(false);
@@ -30,15 +32,15 @@ export function DeleteAllDataRow(): ReactElement {
     if (!isWriting) setIsVisible(false);
   }
 
-  // A failure is shown in the dialog, which would cover a toast.
   function eraseData(): Promise<void> {
     return runWrite(
-      (runtime) => Promise.allSettled([eraseAllData(runtime, runtime.locale.regionCurrency)]),
-      ([{ status }]) => {
-        if (status === 'rejected') return setHasFailed(true);
+      (runtime) => eraseAllData(runtime, runtime.locale.regionCurrency),
+      () => {
         setIsVisible(false);
+        resetOtherTabs();
         showToast(text.done);
       },
+      () => setHasFailed(true),
     );
   }
 

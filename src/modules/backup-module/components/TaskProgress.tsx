@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,8 @@ interface TaskProgressProps {
 
 /** A bar for a stage whose length is known, and a spinner for any other. */
 export function TaskProgress({ progress }: TaskProgressProps): ReactElement {
+  // A screen lock would suspend the task.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const palette = usePalette();
   const { stage, completedCount = 0, totalCount } = progress;
   const { label } = strings.backup.stages[stage];

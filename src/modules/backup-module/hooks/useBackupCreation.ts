@@ -27,14 +27,27 @@ export interface BackupCreation {
 
 export function useBackupCreation(): BackupCreation {
   const runtime = useRuntime();
-  const { showToast } = useFeedback();
+  const { showDialog, showToast } = useFeedback();
   const { runWrite } = useDiaryWrite();
   const dialog = useTaskDialog<ReadyBackup>();
   const { shareFile, saveToDirectory } = runtime.sharing;
 
+  /** The share sheet resolves the same way for save and cancel, so only the diner knows. */
+  async function confirmSharedBackup(backup: BackupFile): Promise<void> {
+    const { title, message, yes, no } = strings.backup.afterShare;
+    const isSaved = await showDialog({
+      title,
+      message,
+      actions: [{ value: true, label: yes }],
+      cancelLabel: no,
+    });
+    if (isSaved) await runWrite(() => recordBackup(runtime, backup));
+    else await dialog.runTask('saving', async () => ({ backup }));
+  }
+
   async function openShareSheet(backup: BackupFile): Promise<void> {
     const [outcome] = await Promise.allSettled([shareFile(backup)]);
-    if (outcome.status === 'fulfilled') return runWrite(() => recordBackup(runtime, backup));
+    if (outcome.status === 'fulfilled') return confirmSharedBackup(backup);
     showToast(strings.backup.shareFailed);
     await discardBackupFile(runtime, backup.fileName);
   }

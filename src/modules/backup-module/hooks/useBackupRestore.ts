@@ -1,9 +1,8 @@
-import { useRef } from 'react';
-
 import { strings } from '@/constants/translations/en';
 import { useFeedback } from '@/context/feedback';
 import { useRuntime } from '@/context/runtime';
 import { useRefreshDiary } from '@/hooks/useDiaryWrite';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 import {
   applyRestore,
@@ -12,6 +11,7 @@ import {
   type RestorePlan,
 } from '../services/restore-service';
 import type { RecordCounts } from '../utils/backup-format';
+import { useResetOtherTabs } from './useResetOtherTabs';
 import { useTaskDialog, type TaskDialog } from './useTaskDialog';
 
 export interface BackupRestore {
@@ -26,27 +26,26 @@ export function useBackupRestore(): BackupRestore {
   const { showToast } = useFeedback();
   const refreshDiary = useRefreshDiary();
   const dialog: BackupRestore['dialog'] = useTaskDialog();
-  const isPickingRef = useRef(false);
+  const { runExclusive } = useExclusiveAction();
+  const resetOtherTabs = useResetOtherTabs();
 
   return {
     dialog,
-    async chooseBackup() {
-      // The picker rejects a second call, as from a double tap.
-      if (isPickingRef.current) return;
-      isPickingRef.current = true;
-      const [outcome] = await Promise.allSettled([runtime.pickDocument()]);
-      isPickingRef.current = false;
-      if (outcome.status === 'rejected') return showToast(strings.backup.pickFailed);
+    chooseBackup: () =>
+      runExclusive(async () => {
+        const [outcome] = await Promise.allSettled([runtime.pickDocument()]);
+        if (outcome.status === 'rejected') return showToast(strings.backup.pickFailed);
 
-      const document = outcome.value;
-      if (!document) return;
-      await dialog.runTask('opening', async (task) => ({
-        plan: await planRestore(runtime, document, task),
-      }));
-    },
+        const document = outcome.value;
+        if (!document) return;
+        await dialog.runTask('opening', async (task) => ({
+          plan: await planRestore(runtime, document, task),
+        }));
+      }),
     confirmRestore: (plan) =>
       void dialog.runTask('restoringPhotos', async (task) => {
         await applyRestore(runtime, plan, task);
+        resetOtherTabs();
         await refreshDiary();
         return { restoredCounts: plan.backup.manifest.counts };
       }),

@@ -73,7 +73,7 @@ export async function writeBackupFile(context: ServiceContext, task: Task): Prom
   }
 }
 
-/** Call it once `backup` has been handed over: a file in the cache protects nothing. */
+/** Call it once `backup` is stored outside the app: the next launch deletes the cached file. */
 export function recordBackup({ database }: ServiceContext, backup: BackupFile): Promise<void> {
   return writeSettings(database, { lastBackupAt: backup.manifest.createdAt });
 }

@@ -54,6 +54,8 @@ export async function parseBackupData(
     for (const [index, value] of data[table].entries()) {
       const path = `${table}[${index}]`;
       const fields = omitNullFields(value);
+      // Releasing each parsed value keeps one copy of the diary in memory, not two.
+      data[table][index] = null;
       // Records without a sortIndex keep the order that they have in the file.
       fields.sortIndex ??= index;
       const record = parseValue(schema, fields, path);

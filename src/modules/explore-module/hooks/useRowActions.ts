@@ -2,6 +2,7 @@ import { strings } from '@/constants/translations/en';
 import { useFeedback } from '@/context/feedback';
 import { useDiaryWrite } from '@/hooks/useDiaryWrite';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useDuplicateWarning } from '@/modules/place-module/hooks/useDuplicateWarning';
 import { createPlace } from '@/modules/place-module/services/place-service';
 
 import { createIdeaFields, saveResult } from '../services/result-service';
@@ -16,23 +17,16 @@ export interface RowActions {
 
 export function useRowActions(): RowActions {
   const navigation = useStackNavigation();
-  const { showDialog, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const ideaWrite = useDiaryWrite();
   const duplicateWrite = useDiaryWrite();
-  const { duplicate } = strings.place.editor;
+  const warnAboutDuplicate = useDuplicateWarning();
 
   const openPlace = (placeId: string): void => navigation.navigate('PlaceDetail', { placeId });
   const confirmSave = (): void => showToast(strings.explore.row.savedToast);
 
   async function resolveDuplicate(result: SearchResult, duplicateId: string): Promise<void> {
-    const choice = await showDialog({
-      title: duplicate.title,
-      message: duplicate.formatMessage(result.name),
-      actions: [
-        { value: 'open', label: duplicate.open },
-        { value: 'save', label: duplicate.saveAnyway },
-      ],
-    });
+    const choice = await warnAboutDuplicate(result.name);
     if (choice === 'open') openPlace(duplicateId);
     if (choice === 'save') {
       await duplicateWrite.runWrite(

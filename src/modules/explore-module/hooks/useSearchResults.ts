@@ -35,6 +35,12 @@ export function useSearchResults(
     if (isActive) loadCurrentResults();
   }, [isActive, key, placeSearch]);
 
+  // Loading another query evicts this one's entry once it has expired.
+  const hasEntry = entry !== undefined;
+  useEffect(() => {
+    if (isActive && !hasEntry && !cache.getState().entries[key]) loadCurrentResults();
+  }, [isActive, hasEntry, cache, key]);
+
   if (!placeSearch) return { status: 'disabled', results: NO_RESULTS, retrySearch: loadResults };
   return {
     status: entry?.status ?? 'loading',

@@ -1,23 +1,22 @@
 import type { GeocodedLocation } from '@/adapters/place-search';
 import type { SqlExecutor } from '@/adapters/sql-connection';
+import { DUPLICATE_RADIUS_M } from '@/modules/place-module/utils/duplicate-places';
 import { calculateDegreeSpan } from '@/utils/degree-span';
 
 import type { SavedPlace } from '../utils/nearby-rows';
 import type { SearchArea } from '../utils/search-area';
 
-/** A result at the edge of the area can match a saved place that lies this far outside it. */
-const MATCH_MARGIN_M = 100;
-
 /**
  * Returns the places in the bounding box of `area`, and those anywhere that have one of
- * `externalIds`. Longitudes are compared the short way round, so the box can cross the antimeridian.
+ * `externalIds`. Longitudes are compared modulo 360, so the box can cross the antimeridian.
  */
 export function readSavedPlaces(
   executor: SqlExecutor,
   { center, radiusM }: SearchArea,
   externalIds: string[],
 ): Promise<SavedPlace[]> {
-  const span = calculateDegreeSpan(center, radiusM + MATCH_MARGIN_M);
+  // A result at the edge of the area can match a saved place just outside it.
+  const span = calculateDegreeSpan(center, radiusM + DUPLICATE_RADIUS_M);
   return executor.query<SavedPlace>(
     `SELECT id, name, cuisine, website, lat, lng, externalId, status, searchName, searchCuisine,
        overallRating, coverFileName

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlaceSearch } from '@/adapters/place-search';
-import { MINUTE_MS } from '@/utils/dates';
+import { MS_PER_MINUTE } from '@/utils/dates';
 
 import type { SearchResult } from '../utils/search-replies';
 import { fetchNearbyResults, type NearbyQuery } from './search-service';
@@ -19,7 +19,7 @@ export interface NearbyCache {
   loadResults(placeSearch: PlaceSearch, query: NearbyQuery): Promise<void>;
 }
 
-const CACHE_LIFETIME_MS = 10 * MINUTE_MS;
+const CACHE_LIFETIME_MS = 10 * MS_PER_MINUTE;
 
 export function createCacheKey({ center, radiusM, cuisine }: NearbyQuery): string {
   return JSON.stringify([center.lat, center.lng, radiusM, cuisine]);

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceLocation, LocationPermission } from '@/adapters/device-location';
 import type { PlaceSearch } from '@/adapters/place-search';
 import { requestPosition } from '@/hooks/position-request';
-import { MINUTE_MS } from '@/utils/dates';
+import { MS_PER_MINUTE } from '@/utils/dates';
 import type { Coordinates } from '@/utils/distance';
 
 import { fetchTownLocation } from './search-service';
@@ -28,7 +28,7 @@ export interface OriginState {
   searchTown(placeSearch: PlaceSearch, text: string): Promise<TownSearchError | null>;
 }
 
-const FIX_LIFETIME_MS = 2 * MINUTE_MS;
+const FIX_LIFETIME_MS = 2 * MS_PER_MINUTE;
 
 export function isLocationProblem(status: LocationStatus): status is LocationProblem {
   return status !== 'idle' && status !== 'locating';

@@ -29,6 +29,6 @@ export async function saveResult(
   const duplicate = await findDuplicatePlace(context, result);
   if (duplicate) return { status: 'duplicate', placeId: duplicate.id };
 
-  const { placeId } = await createPlace(context, createIdeaFields(result));
+  const placeId = await createPlace(context, createIdeaFields(result));
   return { status: 'created', placeId };
 }

@@ -1,5 +1,5 @@
 import type { GeocodedLocation, PlaceSearch } from '@/adapters/place-search';
-import { withTimeout } from '@/utils/timeout';
+import { applyTimeout } from '@/utils/timeout';
 
 import type { SearchArea } from '../utils/search-area';
 import { geocodeReplySchema, parseNearbyReply, type SearchResult } from '../utils/search-replies';
@@ -15,7 +15,7 @@ export async function fetchNearbyResults(
   { center, radiusM, cuisine }: NearbyQuery,
 ): Promise<SearchResult[]> {
   const request = placeSearch.nearby(center.lat, center.lng, radiusM, cuisine ?? undefined);
-  return parseNearbyReply(await withTimeout(request, PROVIDER_TIMEOUT_MS));
+  return parseNearbyReply(await applyTimeout(request, PROVIDER_TIMEOUT_MS));
 }
 
 /** Resolves to null for an unknown postcode or town. */
@@ -24,6 +24,6 @@ export async function fetchTownLocation(
   text: string,
 ): Promise<GeocodedLocation | null> {
   return geocodeReplySchema.parse(
-    await withTimeout(placeSearch.geocode(text), PROVIDER_TIMEOUT_MS),
+    await applyTimeout(placeSearch.geocode(text), PROVIDER_TIMEOUT_MS),
   );
 }

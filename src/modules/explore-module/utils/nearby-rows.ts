@@ -1,4 +1,4 @@
-import { couldShareLocation } from '@/modules/place-module/utils/duplicate-places';
+import { couldShareLocation, getIdProvider } from '@/modules/place-module/utils/duplicate-places';
 import type { Place } from '@/types/records';
 import { calculateDistanceM, getCoordinates, type Coordinates } from '@/utils/distance';
 import { createSearchKey } from '@/utils/text';
@@ -67,7 +67,7 @@ export function listCuisines(rows: NearbyRow[], selectedCuisine: string | null):
     .map(([, cuisine]) => cuisine);
 }
 
-/** A result matches by `externalId`, or else a place that has none by name within 100 m. */
+/** A result matches by `externalId`, or else by name within 100 m unless its provider's id differs. */
 function createSavedPlaceFinder(
   savedPlaces: SavedPlace[],
 ): (result: SearchResult) => SavedPlace | null {
@@ -75,13 +75,17 @@ function createSavedPlaceFinder(
   const placesByName = new Map<string, SavedPlace[]>();
   for (const place of savedPlaces) {
     if (place.externalId !== null) placesByExternalId.set(place.externalId, place);
-    else placesByName.set(place.searchName, [...(placesByName.get(place.searchName) ?? []), place]);
+    placesByName.set(place.searchName, [...(placesByName.get(place.searchName) ?? []), place]);
   }
   return (result) =>
     placesByExternalId.get(result.externalId) ??
     placesByName
       .get(createSearchKey(result.name))
-      ?.find((place) => couldShareLocation(place, result)) ??
+      ?.find(
+        (place) =>
+          getIdProvider(place.externalId) !== getIdProvider(result.externalId) &&
+          couldShareLocation(place, result),
+      ) ??
     null;
 }
 

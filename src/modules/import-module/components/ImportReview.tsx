@@ -8,8 +8,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { BAR_MAX_FONT_SCALE } from '@/constants/sizes';
 import { strings } from '@/constants/translations/en';
-import { useFeedback } from '@/context/feedback';
+
 import { useDiaryWrite } from '@/hooks/useDiaryWrite';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
 import {
@@ -38,7 +39,7 @@ export function ImportReview({ preview, onImported, onClose }: ImportReviewProps
     .filter(([, count]) => count > 0)
     .map(([value, count]) => ({ value, label: text.formatSection(text.sections[value], count) }));
 
-  const { showDialog } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const { isWriting, runWrite } = useDiaryWrite();
   const selection = usePlaceSelection(preview);
   const [section, setSection] = useState(sections[0]?.value ?? 'new');
@@ -48,16 +49,7 @@ export function ImportReview({ preview, onImported, onClose }: ImportReviewProps
 
   async function requestClose(): Promise<void> {
     if (isWriting) return;
-    const { title, message, discard, keepEditing } = strings.common.unsavedChanges;
-    const isConfirmed =
-      selection.typedNames.size === 0 ||
-      (await showDialog({
-        title,
-        message,
-        actions: [{ value: true, label: discard, isDestructive: true }],
-        cancelLabel: keepEditing,
-      }));
-    if (isConfirmed) onClose();
+    if (selection.typedNames.size === 0 || (await confirmDiscard())) onClose();
   }
 
   usePreventRemove(true, requestClose);

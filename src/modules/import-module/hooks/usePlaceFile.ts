@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { strings } from '@/constants/translations/en';
 import { useRuntime } from '@/context/runtime';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 import { previewImport, type ImportPreview } from '../services/place-import-service';
 import { PlaceFileError, type FileProblem } from '../utils/place-file-error';
@@ -19,8 +20,7 @@ export function usePlaceFile(): PlaceFile {
   const runtime = useRuntime();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [problem, setProblem] = useState<FileProblem | null>(null);
-  const [isReading, setIsReading] = useState(false);
-  const isLockedRef = useRef(false);
+  const { isRunning, runExclusive } = useExclusiveAction();
 
   async function readChosenFile(): Promise<void> {
     const document = await runtime.pickDocument();
@@ -32,20 +32,15 @@ export function usePlaceFile(): PlaceFile {
   return {
     preview,
     problem,
-    isReading,
-    async chooseFile() {
-      // The system picker rejects a second call while it is open.
-      if (isLockedRef.current) return;
-      isLockedRef.current = true;
-      setIsReading(true);
-      await readChosenFile().catch((error: unknown) =>
-        setProblem(
-          error instanceof PlaceFileError ? error.problem : strings.placeImport.errors.unreadable,
+    isReading: isRunning,
+    chooseFile: () =>
+      runExclusive(() =>
+        readChosenFile().catch((error: unknown) =>
+          setProblem(
+            error instanceof PlaceFileError ? error.problem : strings.placeImport.errors.unreadable,
+          ),
         ),
-      );
-      isLockedRef.current = false;
-      setIsReading(false);
-    },
+      ),
     closeFile: () => setPreview(null),
   };
 }

@@ -10,12 +10,12 @@ export function ImportPlacesScreen(): ReactElement {
   const { preview, problem, isReading, chooseFile, closeFile } = usePlaceFile();
   const [result, setResult] = useState<ImportResult | null>(null);
 
-  function startAgain(): void {
+  function resetImport(): void {
     closeFile();
     setResult(null);
   }
 
-  if (result) return <ImportDone result={result} onImportAnother={startAgain} />;
+  if (result) return <ImportDone result={result} onImportAnother={resetImport} />;
   if (preview) return <ImportReview preview={preview} onImported={setResult} onClose={closeFile} />;
   return <ImportGuide problem={problem} isReading={isReading} onChooseFile={chooseFile} />;
 }

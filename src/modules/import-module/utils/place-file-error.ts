@@ -13,7 +13,7 @@ export class PlaceFileError extends Error {
   readonly problem: FileProblem;
 
   constructor(problem: FileProblem) {
-    super(`${problem.title}. ${problem.message}`);
+    super(`Place file refused with problem ${JSON.stringify(problem)}`);
     this.name = 'PlaceFileError';
     this.problem = problem;
   }

@@ -1,4 +1,4 @@
-import { couldShareLocation } from '@/modules/place-module/utils/duplicate-places';
+import { couldShareLocation, getIdProvider } from '@/modules/place-module/utils/duplicate-places';
 import type { PlaceFields } from '@/types/records';
 import { createSearchKey } from '@/utils/text';
 
@@ -17,8 +17,7 @@ export type IdentifyingFields = Pick<PlaceFields, 'name'> &
 export interface PlaceIdentity {
   name: string;
   externalId: string;
-  /** The part of `externalId` before the colon. Ids of different providers cannot be compared. */
-  provider: string;
+  provider: string | null;
   /** Each comma-separated part ends in a comma, so that a prefix consists of whole parts. */
   address: string;
   area: string;
@@ -38,7 +37,7 @@ export function createIdentity(place: IdentifyingFields): PlaceIdentity {
   return {
     name: createSearchKey(place.name),
     externalId,
-    provider: externalId.split(':')[0] ?? '',
+    provider: getIdProvider(place.externalId ?? null),
     address,
     area,
     mapUrl,
@@ -54,7 +53,7 @@ export function createExactKey({ name, locationKey }: PlaceIdentity): string {
 
 /** For two places of one name: the most specific field that both have decides. */
 export function couldBeSameBranch(first: PlaceIdentity, second: PlaceIdentity): boolean {
-  if (first.provider && first.provider === second.provider) {
+  if (first.provider !== null && first.provider === second.provider) {
     return first.externalId === second.externalId;
   }
   if (first.address && second.address) {

@@ -22,7 +22,6 @@ export function JournalEmptyView({ view }: JournalEmptyViewProps): ReactElement 
         illustration={<JournalIllustration view={view} />}
         {...strings.journal.empty[view]}
       >
-        {' '}
         <Button
           icon="add"
           label={strings.journal.logVisit.title}

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/adapters/sql-connection';
 
 import type { RankedDish } from './dish-ranking-repository';
-import { selectOverallRating } from './sql-fragments';
+import { selectOverallRating } from '@/database/overall-rating';
 
 export interface YearFigures {
   visitCount: number;

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/adapters/sql-connection';
 import { queryPage } from '@/database/paging';
+import { createAllTermsSql } from '@/database/search-terms';
 import type { PlaceStatus } from '@/types/records';
 import type { LocalTime } from '@/utils/dates';
 import { createSearchKey, splitSearchTerms } from '@/utils/text';
@@ -26,7 +27,7 @@ export function readPlaceChoicePage(
     executor,
     `SELECT id, name, searchName, cuisine, coalesce(area, address) AS area, lastVisitLocalTime,
        coverFileName, status
-     FROM places WHERE ${terms.map(() => 'instr(searchName, ?)').join(' AND ') || 'TRUE'}
+     FROM places WHERE ${createAllTermsSql('searchName', terms)}
      ORDER BY searchName = ? DESC, lastVisitAt DESC, createdAt DESC, searchName, id`,
     [...terms, createSearchKey(searchText)],
     offset,

@@ -3,7 +3,7 @@ import { queryPage } from '@/database/paging';
 import { VISIT_PHOTO_ORDER } from '@/database/summary-repository';
 import type { LocalTime } from '@/utils/dates';
 
-import { selectOverallRating } from './sql-fragments';
+import { selectOverallRating } from '@/database/overall-rating';
 
 export interface TimelineVisit {
   id: string;

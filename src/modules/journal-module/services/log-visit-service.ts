@@ -7,5 +7,5 @@ import { createPlace, findDuplicatePlace } from '@/modules/place-module/services
  */
 export async function findOrCreatePlace(context: ServiceContext, name: string): Promise<string> {
   const storedPlace = await findDuplicatePlace(context, { name });
-  return storedPlace?.id ?? (await createPlace(context, { name, status: 'idea' })).placeId;
+  return storedPlace?.id ?? createPlace(context, { name, status: 'idea' });
 }

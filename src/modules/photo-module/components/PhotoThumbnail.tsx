@@ -43,6 +43,8 @@ export function PhotoThumbnail({
           recyclingKey={fileName}
           // A disk cache would keep a copy of a photo after its deletion.
           cachePolicy="memory"
+          // Otherwise iOS decodes and caches every photo at full size.
+          enforceEarlyResizing={size !== undefined}
           onError={() => setFailedFileName(fileName)}
           style={StyleSheet.absoluteFill}
         />

@@ -6,36 +6,50 @@ import { FormTextField } from '@/components/FormTextField';
 import { Stack } from '@/components/Stack';
 import { strings } from '@/constants/translations/en';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { parseMapLink, type MapLinkFields } from '@/utils/map-link';
+import { parseMapLink } from '@/utils/map-link';
 
 import { formatDegrees, type PlaceFormValues } from '../utils/place-form';
 
 const text = strings.place.editor;
-const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+const LINK_FIELDS = ['name', 'address', 'lat', 'lng'] as const;
+
+type LinkTexts = Partial<Record<(typeof LINK_FIELDS)[number], string>>;
 
 /** Fills the form from a pasted link. It keeps a name or address that the diner typed. */
 export function MapLinkField(): ReactElement {
-  const { getValues, setValue } = useFormContext<PlaceFormValues>();
-  const previousLinkRef = useRef<MapLinkFields>({});
+  const { getValues, setValue, trigger } = useFormContext<PlaceFormValues>();
+  const filledTextsRef = useRef<LinkTexts>({});
+  // An id from another source, such as Explore, outlives a change of link.
+  const [isIdFromLink] = useState(() =>
+    [null, parseMapLink(getValues('mapUrl'))?.externalId].includes(getValues('externalId')),
+  );
   const [message, setMessage] = useState<string | null>(null);
   useAnnouncement(message);
 
   function fillFromLink(linkText: string): void {
     const link = parseMapLink(linkText);
+    if (isIdFromLink) setValue('externalId', link?.externalId ?? null);
     if (!link) return setMessage(null);
 
-    for (const field of ['name', 'address'] as const) {
-      const isReplaceable = [previousLinkRef.current[field], ''].includes(getValues(field));
-      if (link[field] && isReplaceable) setValue(field, link[field], SET_OPTIONS);
+    const texts = {
+      name: link.name ?? '',
+      address: link.address ?? '',
+      lat: formatDegrees(link.lat),
+      lng: formatDegrees(link.lng),
+    };
+    const filledTexts: LinkTexts = {};
+    for (const field of LINK_FIELDS) {
+      // What an earlier link filled in is replaced, even by nothing.
+      const isReplaceable = ['', filledTextsRef.current[field]].includes(getValues(field));
+      const isNewPosition = (field === 'lat' || field === 'lng') && texts[field] !== '';
+      if (!isReplaceable && !isNewPosition) continue;
+      filledTexts[field] = texts[field];
+      setValue(field, texts[field], { shouldDirty: true });
     }
-    if (link.lat !== undefined) {
-      setValue('lat', formatDegrees(link.lat), { shouldDirty: true });
-      setValue('lng', formatDegrees(link.lng), SET_OPTIONS);
-    }
-    previousLinkRef.current = link;
-    setMessage(
-      link.name || link.address || link.lat !== undefined ? text.mapLinkFilled : text.mapLinkEmpty,
-    );
+    filledTextsRef.current = filledTexts;
+    void trigger(LINK_FIELDS.filter((field) => texts[field] !== ''));
+    setMessage(Object.values(texts).some(Boolean) ? text.mapLinkFilled : text.mapLinkEmpty);
   }
 
   return (

@@ -25,7 +25,7 @@ interface PlaceFormProps {
 }
 
 const text = strings.place.editor;
-const STATUS_OPTIONS = (['idea', 'visited'] as const).map((value) => ({
+const STATUS_SEGMENTS = (['idea', 'visited'] as const).map((value) => ({
   value,
   label: strings.common.statuses[value],
 }));
@@ -64,7 +64,7 @@ export function PlaceForm({ placeId, initialFields }: PlaceFormProps): ReactElem
               <SegmentedControl
                 role="radio"
                 label={text.status}
-                options={STATUS_OPTIONS}
+                options={STATUS_SEGMENTS}
                 value={field.value}
                 onChange={field.onChange}
               />

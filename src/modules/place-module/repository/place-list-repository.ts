@@ -18,7 +18,7 @@ export interface PlaceListRow extends Pick<
 }
 
 /** The texts below a place that hold the most search terms. */
-export interface MatchingTexts {
+interface MatchingTexts {
   placeId: string;
   dishName: string | null;
   visitNotes: string | null;

@@ -14,25 +14,20 @@ import { couldShareLocation } from '../utils/duplicate-places';
 
 export type NewPlaceFields = Partial<PlaceFields> & Pick<PlaceFields, 'name' | 'status'>;
 
-export interface CreatedPlace {
-  placeId: string;
-  /** True when `externalId` was stored already, in which case `placeId` is that place. */
-  wasStored: boolean;
-}
-
+/** Returns the id of the new place, or of the stored one that has `fields.externalId`. */
 export function createPlace(
   { database, createId, getNow }: ServiceContext,
   fields: NewPlaceFields,
-): Promise<CreatedPlace> {
+): Promise<string> {
   return database.runTransaction(async (transaction) => {
     const storedId =
       fields.externalId && (await findPlaceIdByExternalId(transaction, fields.externalId));
-    if (storedId) return { placeId: storedId, wasStored: true };
+    if (storedId) return storedId;
 
     const now = getNow().toISOString();
     const place = placeSchema.parse({ ...fields, id: createId(), createdAt: now, updatedAt: now });
     await writeRecords(transaction, { places: [place] });
-    return { placeId: place.id, wasStored: false };
+    return place.id;
   });
 }
 

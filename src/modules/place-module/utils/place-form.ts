@@ -43,7 +43,6 @@ export const placeFormSchema = z.preprocess(
     lat: parseDegrees(values.lat),
     lng: parseDegrees(values.lng),
     mapUrl: extractMapUrl(values.mapUrl),
-    externalId: values.externalId ?? parseMapLink(values.mapUrl)?.externalId,
   }),
   placeFieldsSchema,
 ) as z.ZodType<PlaceFields, PlaceFormValues>;

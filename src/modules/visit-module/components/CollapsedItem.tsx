@@ -9,7 +9,7 @@ import { useRuntime } from '@/context/runtime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { PhotoThumbnail } from '@/modules/photo-module/components/PhotoThumbnail';
 
-import { parseAmountField } from '../utils/bill-form';
+import { parsePriceField } from '../utils/bill-form';
 import type { Dish } from '../utils/dish';
 import { findDish } from '../utils/item-form';
 import type { VisitFormValues } from '../utils/visit-form-values';
@@ -32,7 +32,7 @@ export function CollapsedItem({ index, dishes, onPress }: CollapsedItemProps): R
   // The form's values lose a removed item one render before its row unmounts.
   if (!item) return null;
 
-  const { amountMinor } = parseAmountField(item.priceText, currency, locale.languageTag);
+  const { amountMinor } = parsePriceField(item.priceText, currency, locale.languageTag);
   const summary = {
     title: item.name.trim() || text.unnamed,
     price: amountMinor === null ? item.priceText || null : formatMoney(amountMinor, currency),

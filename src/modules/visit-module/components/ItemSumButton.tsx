@@ -7,7 +7,7 @@ import { useRuntime } from '@/context/runtime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatPlainAmount } from '@/utils/money';
 
-import { parseAmountField } from '../utils/bill-form';
+import { parsePriceField } from '../utils/bill-form';
 import type { VisitFormValues } from '../utils/visit-form-values';
 
 /** Offers to fill a blank bill with the sum of the item prices. */
@@ -22,10 +22,10 @@ export function ItemSumButton(): ReactElement | null {
 
   const sumMinor = items.reduce(
     (sum, item) =>
-      sum + (parseAmountField(item.priceText, currency, locale.languageTag).amountMinor ?? 0),
+      sum + (parsePriceField(item.priceText, currency, locale.languageTag).amountMinor ?? 0),
     0,
   );
-  if (sumMinor === 0 || billText !== '') return null;
+  if (sumMinor <= 0 || billText !== '') return null;
 
   return (
     <Button

@@ -7,7 +7,7 @@ import { Stack } from '@/components/Stack';
 import { strings } from '@/constants/translations/en';
 import type { ItemFlag } from '@/types/records';
 
-export interface ItemSummaryProps {
+interface ItemSummaryProps {
   title: string;
   price: string | null;
   rating: number | null;

@@ -99,14 +99,14 @@ export function ItemsCard({ dishes, photos }: ItemsCardProps): ReactElement {
         </Animated.View>
       ))}
       {!fields.some(({ id }) => id === expandedItemId) && (
-        <UnorderedDishChips dishes={dishes} onSelect={addItem} />
+        <SuggestedDishChips dishes={dishes} onSelect={addItem} />
       )}
     </Card>
   );
 }
 
 /** Offers the dishes of the place that the visit does not have yet. */
-function UnorderedDishChips({
+function SuggestedDishChips({
   dishes,
   onSelect,
 }: {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { strings } from '@/constants/translations/en';
@@ -40,16 +41,19 @@ export function RenameDishSheet({
     setMergeTarget(null);
   }
 
-  /** The first press on a name that another dish has only asks; the second one merges. */
-  async function submitName(): Promise<void> {
+  /** Without `isMergeConfirmed`, a name that another dish has only shows the question. */
+  async function submitName(isMergeConfirmed = false): Promise<void> {
     const parsedName = nameSchema.safeParse(name);
     if (!parsedName.success) return setError(parsedName.error.issues[0]?.message);
     const rename = { placeId, nameKey: dish.nameKey, newName: parsedName.data };
 
     await runWrite(
-      async (runtime) =>
-        (!mergeTarget && (await findMergeTarget(runtime, rename))) || renameDish(runtime, rename),
-      (result) => (typeof result === 'string' ? onRenamed(result) : setMergeTarget(result)),
+      async (runtime) => {
+        const otherDish = isMergeConfirmed ? null : await findMergeTarget(runtime, rename);
+        if (otherDish) setMergeTarget(otherDish);
+        else onRenamed(await renameDish(runtime, rename));
+      },
+      undefined,
       setError,
     );
   }
@@ -61,7 +65,8 @@ export function RenameDishSheet({
       onClose={onClose}
       footer={
         <Button
-          label={mergeTarget ? text.merge : strings.common.save}
+          label={strings.common.save}
+          isDisabled={mergeTarget !== null}
           isBusy={isWriting}
           onPress={submitName}
         />
@@ -75,7 +80,9 @@ export function RenameDishSheet({
           tone="idea"
           title={text.formatMergeTitle(mergeTarget.name)}
           message={text.mergeMessage}
-        />
+        >
+          <Chip label={text.merge} onPress={() => submitName(true)} />
+        </Notice>
       )}
     </BottomSheet>
   );

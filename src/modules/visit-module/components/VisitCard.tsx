@@ -10,7 +10,7 @@ import { strings } from '@/constants/translations/en';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { PhotoThumbnail } from '@/modules/photo-module/components/PhotoThumbnail';
-import { RATING_CATEGORIES } from '@/types/records';
+
 import { calculateTotalMinor } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -23,9 +23,6 @@ interface VisitCardProps {
 export function VisitCard({ visit }: VisitCardProps): ReactElement {
   const navigation = useStackNavigation();
   const { formatRelativeDay, formatClockTime, formatMoney } = useFormatters();
-  const ratings = RATING_CATEGORIES.flatMap((category) => visit[category] ?? []);
-  const average =
-    ratings.length > 0 ? ratings.reduce((sum, rating) => sum + rating) / ratings.length : null;
   const totalMinor = calculateTotalMinor(visit.billMinor, visit.tipMinor);
   const day = formatRelativeDay(visit.localTime);
   const details = joinDetails([
@@ -37,7 +34,9 @@ export function VisitCard({ visit }: VisitCardProps): ReactElement {
   return (
     <Card
       action={{
-        label: [day, details, describeAverage(average), visit.itemNames].filter(Boolean).join(', '),
+        label: [day, details, describeAverage(visit.rating), visit.itemNames]
+          .filter(Boolean)
+          .join(', '),
         onPress: () => navigation.navigate('VisitDetail', { visitId: visit.id }),
       }}
       style={styles.card}
@@ -46,7 +45,7 @@ export function VisitCard({ visit }: VisitCardProps): ReactElement {
       <Stack isFilling>
         <Stack isRow isSpread gap="sm">
           <AppText variant="title">{day}</AppText>
-          <AverageRating average={average} />
+          <AverageRating average={visit.rating} />
         </Stack>
         {visit.itemNames !== null && (
           <AppText variant="secondary" numberOfLines={2}>

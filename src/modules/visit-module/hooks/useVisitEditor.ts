@@ -69,12 +69,13 @@ export function useVisitEditor(target: VisitTarget, data: VisitEditorData): Visi
         cancelLabel: strings.common.unsavedChanges.keepEditing,
       });
       if (choice === null) return false;
+      await photos.waitForImport();
 
       const write =
         choice === 'keep' ? draftWriter.writeDraft : () => discardDraft(runtime, target);
       let isWritten = false;
       await runFinalWrite(write, () => (isWritten = true));
-      // A draft that cannot be kept must not be lost, but a failed discard must not trap the diner.
+      // The editor stays open if the draft could not be written, and closes even if its deletion failed.
       return isWritten || choice === 'discard';
     },
   );

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { MAX_PHOTOS_PER_VISIT } from '@/constants/limits';
 import { strings } from '@/constants/translations/en';
 import { useFeedback } from '@/context/feedback';
 import { useRuntime } from '@/context/runtime';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { usePhotoPicker } from '@/modules/photo-module/hooks/usePhotoPicker';
 import { importPhotos } from '@/modules/photo-module/services/photo-import-service';
 import { parseExifTime } from '@/modules/photo-module/utils/exif-time';
@@ -15,7 +16,9 @@ import type { PhotoOwner } from '../utils/visit-form-values';
 import type { VisitFormApi } from './useDraftAutosave';
 
 export interface VisitPhotos {
+  /** True from the tap on: a picker closes before it has delivered its images. */
   isImporting: boolean;
+  waitForImport(): Promise<void>;
   /** When the last picked photo was taken, if its metadata says. */
   photoTime: LocalTime | null;
   clearPhotoTime(): void;
@@ -29,7 +32,8 @@ export function useVisitPhotos(
   const runtime = useRuntime();
   const pickImages = usePhotoPicker();
   const { showToast } = useFeedback();
-  const [isImporting, setIsImporting] = useState(false);
+  const { isRunning, runExclusive } = useExclusiveAction();
+  const importRef = useRef<Promise<void>>(undefined);
   const [photoTime, setPhotoTime] = useState<LocalTime | null>(null);
 
   function setPhoto({ itemId }: PhotoOwner, photo: PhotoFile): void {
@@ -38,22 +42,28 @@ export function useVisitPhotos(
     else if (itemIndex >= 0) setValue(`items.${itemIndex}.photo`, photo, { shouldDirty: true });
   }
 
-  async function addPhotos(owner: PhotoOwner): Promise<void> {
-    const maxCount = owner.itemId === null ? MAX_PHOTOS_PER_VISIT - getValues('photos').length : 1;
-    if (maxCount < 1) return showToast(strings.photo.limit);
-
+  async function pickAndImportPhotos(owner: PhotoOwner, maxCount: number): Promise<void> {
     await draftWriter.setPendingPhotoOwner(owner);
     const images = await pickImages(maxCount);
-
-    setIsImporting(true);
     const { failureCount } = await importPhotos(runtime, images, (photo) => setPhoto(owner, photo));
     await draftWriter.setPendingPhotoOwner(null);
-    setIsImporting(false);
 
     if (failureCount > 0) showToast(strings.photo.formatFailure(failureCount));
     const exifTime = images.map((image) => parseExifTime(image.exifDateTime)).find(Boolean);
     if (exifTime) setPhotoTime(exifTime);
   }
 
-  return { isImporting, photoTime, clearPhotoTime: () => setPhotoTime(null), addPhotos };
+  async function addPhotos(owner: PhotoOwner): Promise<void> {
+    const maxCount = owner.itemId === null ? MAX_PHOTOS_PER_VISIT - getValues('photos').length : 1;
+    if (maxCount < 1) return showToast(strings.photo.limit);
+    await runExclusive(() => (importRef.current = pickAndImportPhotos(owner, maxCount)));
+  }
+
+  return {
+    isImporting: isRunning,
+    waitForImport: async () => importRef.current,
+    photoTime,
+    clearPhotoTime: () => setPhotoTime(null),
+    addPhotos,
+  };
 }

@@ -7,7 +7,7 @@ import type { Item } from '@/types/records';
 import type { LocalTime } from '@/utils/dates';
 import { splitSearchTerms } from '@/utils/text';
 
-import { MENU_SECTIONS, type Dish } from '../utils/dish';
+import { FLAG_ORDER, type Dish } from '../utils/dish';
 
 export interface MenuDish extends Dish {
   /** The 1-based position of the dish within its section, and the size of that section. */
@@ -24,7 +24,7 @@ export interface DishEntry extends Pick<
   photoFileName: string | null;
 }
 
-const SECTION_ORDER = `CASE flag ${MENU_SECTIONS.map((flag, index) => `WHEN '${flag}' THEN ${index}`).join(' ')} END`;
+const SECTION_ORDER = `CASE flag ${FLAG_ORDER.map((flag, index) => `WHEN '${flag}' THEN ${index}`).join(' ')} END`;
 const DISH_ORDER = 'averageRating DESC, orderCount DESC, searchName, nameKey';
 
 /** Returns all the dishes of a place: Order again first, then the best rated. */

@@ -1,14 +1,16 @@
 import type { SqlExecutor } from '@/adapters/sql-connection';
+import { selectOverallRating } from '@/database/overall-rating';
 import { queryPage } from '@/database/paging';
 import { LATEST_VISIT_FIRST, VISIT_PHOTO_ORDER } from '@/database/summary-repository';
-import { RATING_CATEGORIES, type RatingCategory, type Visit } from '@/types/records';
+import type { Visit } from '@/types/records';
 import type { LocalTime } from '@/utils/dates';
 
 export interface VisitListEntry extends Pick<
   Visit,
-  'id' | RatingCategory | 'billMinor' | 'tipMinor' | 'currency' | 'partySize'
+  'id' | 'billMinor' | 'tipMinor' | 'currency' | 'partySize'
 > {
   localTime: LocalTime;
+  rating: number | null;
   /** The item names, joined by commas. */
   itemNames: string | null;
   coverFileName: string | null;
@@ -27,7 +29,8 @@ export function readVisitPage(
 ): Promise<VisitListEntry[]> {
   return queryPage(
     executor,
-    `SELECT id, localTime, ${RATING_CATEGORIES.join()}, billMinor, tipMinor, currency, partySize,
+    `SELECT id, localTime, ${selectOverallRating((category) => category)} AS rating,
+       billMinor, tipMinor, currency, partySize,
        (SELECT group_concat(name, ', ' ORDER BY sortIndex) FROM items WHERE visitId = visits.id) AS itemNames,
        (SELECT fileName FROM photos WHERE visitId = visits.id ORDER BY ${VISIT_PHOTO_ORDER} LIMIT 1) AS coverFileName
      FROM visits WHERE placeId = ? ORDER BY ${LATEST_VISIT_FIRST}`,

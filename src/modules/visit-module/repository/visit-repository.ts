@@ -5,7 +5,7 @@ import type { Item, Photo, Visit } from '@/types/records';
 
 import type { ItemContent } from '../utils/visit-content';
 
-export interface StoredVisit extends Visit {
+interface StoredVisit extends Visit {
   placeName: string;
   photos: Photo[];
   items: ItemContent[];

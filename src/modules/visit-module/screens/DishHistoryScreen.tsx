@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FigureRow } from '@/components/FigureRow';
-import { GroupHeading } from '@/components/GroupHeading';
+
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { RecordStatusScreen } from '@/components/RecordStatusScreen';
@@ -19,6 +19,7 @@ import type { StackScreenProps } from '@/types/routes';
 import { formatAverage } from '@/utils/number';
 
 import { DishEntryCard } from '../components/DishEntryCard';
+import { PlaceLinkRow } from '../components/PlaceLinkRow';
 import { RenameDishSheet } from '../components/RenameDishSheet';
 import { readDish, readDishEntryPage } from '../repository/dish-repository';
 
@@ -82,7 +83,7 @@ export function DishHistoryScreen({
           <Stack gap="md" style={styles.summary}>
             {fileNames.length > 0 && <PhotoMosaic fileNames={fileNames} />}
             <FigureRow figures={figures} />
-            <GroupHeading title={text.entries} />
+            <PlaceLinkRow placeId={placeId} title={text.entries} />
           </Stack>
         }
       />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { GroupHeading } from '@/components/GroupHeading';
+
 import { IconButton } from '@/components/IconButton';
 import { RecordStatusScreen } from '@/components/RecordStatusScreen';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -21,6 +21,7 @@ import { toLocalTime } from '@/utils/dates';
 import { calculateTotalMinor } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
+import { PlaceLinkRow } from '../components/PlaceLinkRow';
 import { ReceiptCard } from '../components/ReceiptCard';
 import { VisitItemsCard } from '../components/VisitItemsCard';
 import { VisitRatingsCard } from '../components/VisitRatingsCard';
@@ -98,7 +99,8 @@ export function VisitDetailScreen({
       {visit.photos.length > 0 && (
         <PhotoMosaic fileNames={visit.photos.map((photo) => photo.fileName)} />
       )}
-      <GroupHeading
+      <PlaceLinkRow
+        placeId={visit.placeId}
         icon="schedule"
         title={joinDetails([
           formatClockTime(localTime),

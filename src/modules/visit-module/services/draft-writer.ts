@@ -14,7 +14,7 @@ export interface DraftWriter {
   flushScheduledWrite(): void;
   /** Records what an open picker is for, and writes the draft. It never rejects. */
   setPendingPhotoOwner(owner: PhotoOwner | null): Promise<void>;
-  /** Pause before saving or discarding, so that no late write brings the draft back. */
+  /** Pause before saving or discarding, so that no late write recreates the draft. */
   setPaused(isPaused: boolean): void;
 }
 

@@ -5,7 +5,7 @@ import type { StackParams } from '@/types/routes';
 import { readDishes } from '../repository/dish-repository';
 import { readDraft } from '../repository/draft-repository';
 import { readPlaceContext, readVisit } from '../repository/visit-repository';
-import { listTipPresets } from '../utils/bill-form';
+
 import type { Dish } from '../utils/dish';
 import { createItem, findDish } from '../utils/item-form';
 import { createBlankVisit, toFormValues, type VisitFormValues } from '../utils/visit-form-values';
@@ -26,7 +26,7 @@ export async function loadVisitEditor(
   { nameKeys = [], ...target }: StackParams['VisitEditor'],
 ): Promise<VisitEditorData | null> {
   const place = await readPlaceContext(database, target.placeId);
-  const { defaultCurrency, defaultTipPercent } = await readSettings(database);
+  const { defaultCurrency } = await readSettings(database);
   const content =
     target.visitId === undefined
       ? createBlankVisit(getNow(), place?.lastCurrency ?? defaultCurrency)
@@ -35,7 +35,7 @@ export async function loadVisitEditor(
 
   const dishes = await readDishes(database, target.placeId);
   const draft = await readDraft(database, target);
-  const values = draft?.values ?? toFormValues(content, listTipPresets(defaultTipPercent));
+  const values = draft?.values ?? toFormValues(content);
 
   const presentDishes = values.items.map((item) => findDish(dishes, item.name));
   const addedItems = nameKeys.flatMap((nameKey) => {

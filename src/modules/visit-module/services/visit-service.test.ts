@@ -26,7 +26,7 @@ async function createDeviceWithDraft() {
   const device = await createTestDevice(records);
   await device.files.photos.writeBytes('photo-3.jpg', new Uint8Array([3]));
   await storeDraft(device, target, {
-    values: toFormValues(editedContent, []),
+    values: toFormValues(editedContent),
     pendingPhotoOwner: null,
   });
   return device;

@@ -1,5 +1,5 @@
 import { strings } from '@/constants/translations/en';
-import type { Visit } from '@/types/records';
+
 import {
   calculateTipMinor,
   formatPlainAmount,
@@ -43,6 +43,13 @@ export function parseAmountField(text: string, currency: string, locale: string)
   };
 }
 
+/** Unlike a bill, the price of an item can be negative, as for a discount. */
+export function parsePriceField(text: string, currency: string, locale: string): ParsedAmount {
+  const unsignedText = text.replace(/^\s*-(?=\d)/, '');
+  const price = parseAmountField(unsignedText, currency, locale);
+  return unsignedText !== text && price.amountMinor ? { amountMinor: -price.amountMinor } : price;
+}
+
 export function parseTipField(
   { billText, tipMode, tipText, currency }: BillFields,
   locale: string,
@@ -60,18 +67,10 @@ export function parseTipField(
   return { amountMinor: null, error: bill.error ? undefined : strings.validation.tipNeedsBill };
 }
 
-/** Selects the preset that gives exactly the stored tip, or else shows the tip as an amount. */
-export function selectTipFields(
-  { billMinor, tipMinor, currency }: Pick<Visit, 'billMinor' | 'tipMinor' | 'currency'>,
-  tipPresets: number[],
-): TipFields {
-  if (tipMinor === null) return { tipMode: 'preset', tipText: '' };
-  const preset = tipPresets.find(
-    (percent) => calculateTipMinor(billMinor ?? 0, percent) === tipMinor,
-  );
-  return preset === undefined
-    ? { tipMode: 'amount', tipText: formatPlainAmount(tipMinor, currency) }
-    : { tipMode: 'preset', tipText: String(preset) };
+/** A stored tip reopens as an amount, so that correcting the bill does not change what was paid. */
+export function toTipFields(tipMinor: number | null, currency: string): TipFields {
+  if (tipMinor) return { tipMode: 'amount', tipText: formatPlainAmount(tipMinor, currency) };
+  return { tipMode: 'preset', tipText: tipMinor === 0 ? '0' : '' };
 }
 
 /** Returns each person's share to the nearest minor unit, or null for a party of one or none. */

@@ -17,4 +17,4 @@ export interface Dish {
   photoFileName: string | null;
 }
 
-export const MENU_SECTIONS: readonly ItemFlag[] = ['orderAgain', 'none', 'avoid'];
+export const FLAG_ORDER: readonly ItemFlag[] = ['orderAgain', 'none', 'avoid'];

@@ -4,9 +4,9 @@ import { MAX_PHOTOS_PER_VISIT } from '@/constants/limits';
 import { strings } from '@/constants/translations/en';
 import { instantSchema } from '@/types/field-schemas';
 import { itemFieldsSchema, photoFileSchema, visitFieldsSchema } from '@/types/records';
-import { DAY_MS } from '@/utils/dates';
+import { MS_PER_DAY } from '@/utils/dates';
 
-import { parseAmountField, parseTipField, type ParsedAmount } from './bill-form';
+import { parseAmountField, parsePriceField, parseTipField, type ParsedAmount } from './bill-form';
 import { isBlankItem } from './item-form';
 import type { VisitContent } from './visit-content';
 import type { ItemFormValues, VisitFormValues } from './visit-form-values';
@@ -20,22 +20,22 @@ export function createVisitFormSchema(
   locale: string,
   now: Date,
 ): z.ZodType<VisitContent, VisitFormValues> {
-  const amountSchema = createAmountSchema((text) =>
-    parseAmountField(text, values.currency, locale),
-  );
   const itemSchema = itemFieldsSchema
     .omit({ priceMinor: true })
-    .extend({ priceText: amountSchema, photo: photoFileSchema.nullable() })
+    .extend({
+      priceText: createAmountSchema((text) => parsePriceField(text, values.currency, locale)),
+      photo: photoFileSchema.nullable(),
+    })
     .transform(({ priceText, ...item }) => ({ ...item, priceMinor: priceText }));
 
   const schema = visitFieldsSchema
     .omit({ billMinor: true, tipMinor: true })
     .extend({
       visitedAt: instantSchema.refine(
-        (visitedAt) => Date.parse(visitedAt) <= now.getTime() + DAY_MS,
+        (visitedAt) => Date.parse(visitedAt) <= now.getTime() + MS_PER_DAY,
         strings.validation.futureDate,
       ),
-      billText: amountSchema,
+      billText: createAmountSchema((text) => parseAmountField(text, values.currency, locale)),
       tipText: createAmountSchema(() => parseTipField(values, locale)),
       photos: z.array(photoFileSchema).max(MAX_PHOTOS_PER_VISIT, strings.photo.limit),
       items: z.array(

@@ -10,7 +10,7 @@ import {
 import { getUtcOffsetMinutes, toInstant, type LocalTime } from '@/utils/dates';
 import { formatPlainAmount } from '@/utils/money';
 
-import { selectTipFields } from './bill-form';
+import { toTipFields } from './bill-form';
 import type { VisitContent } from './visit-content';
 
 const itemFormValuesSchema = itemFieldsSchema.omit({ priceMinor: true }).extend({
@@ -38,7 +38,7 @@ export const visitFormValuesSchema = visitFieldsSchema
 
 export type VisitFormValues = z.output<typeof visitFormValuesSchema>;
 export type ItemFormValues = z.output<typeof itemFormValuesSchema>;
-export type VisitTime = Pick<VisitFormValues, 'visitedAt' | 'utcOffsetMinutes'>;
+type VisitTime = Pick<VisitFormValues, 'visitedAt' | 'utcOffsetMinutes'>;
 
 /** What a picked photo is for: the item with `itemId`, or the visit itself when that is null. */
 export interface PhotoOwner {
@@ -53,15 +53,17 @@ export function createBlankVisit(now: Date, currency: string): VisitContent {
   };
 }
 
-export function toFormValues(
-  { billMinor, tipMinor, items, ...visit }: VisitContent,
-  tipPresets: number[],
-): VisitFormValues {
+export function toFormValues({
+  billMinor,
+  tipMinor,
+  items,
+  ...visit
+}: VisitContent): VisitFormValues {
   const formatAmountText = (amountMinor: number | null): string =>
     amountMinor === null ? '' : formatPlainAmount(amountMinor, visit.currency);
   return visitFormValuesSchema.parse({
     ...visit,
-    ...selectTipFields({ billMinor, tipMinor, currency: visit.currency }, tipPresets),
+    ...toTipFields(tipMinor, visit.currency),
     utcOffsetMinutes: visit.utcOffsetMinutes ?? getUtcOffsetMinutes(new Date(visit.visitedAt)),
     notes: visit.notes ?? '',
     billText: formatAmountText(billMinor),

@@ -26,7 +26,7 @@ defineScenario('backup and restore', { diary: 'demo' }, async (page, capture) =>
   await pressButton(page, 'Create backup');
   await getText(page, 'Your backup is ready').waitFor();
   await capture('backup-ready');
-  const archive = await downloadBackup(page);
+  const archive = await downloadBackup(page, () => capture('backup-confirm-saved'));
   await capture('backup-card-up-to-date');
 
   await chooseBackup(page, archive.subarray(0, 5000));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_RATING } from '@/constants/limits';
 import { strings } from '@/constants/translations/en';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_PARTY_SIZE, MAX_VISIT_NOTES_LENGTH } from '@/constants/limits';
 import { strings } from '@/constants/translations/en';

@@ -1,7 +1,6 @@
-const integerFormat = new Intl.NumberFormat('en-GB');
-
+/** Returns "1,200". It avoids `Intl`, whose first use would delay start-up. */
 export function formatInteger(value: number): string {
-  return integerFormat.format(value);
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** Returns "1 visit" or "1,200 visits". `plural` defaults to `singular` plus "s". */

@@ -1,7 +1,7 @@
 import { formatCount, formatInteger } from '../numbers';
 
 export const insights = {
-  formatNumber: (value: number) => formatInteger(value),
+  formatNumber: formatInteger,
   year: 'Year',
   formatYearButton: (year: number) => `Year, ${year}`,
   visits: 'Visits',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { instantSchema } from '@/types/field-schemas';
 import type { DiaryRecords } from '@/types/records';

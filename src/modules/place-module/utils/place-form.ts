@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { placeFieldsSchema, type PlaceFields, type PlaceStatus } from '@/types/records';
 import { findUrl, parseMapLink } from '@/utils/map-link';

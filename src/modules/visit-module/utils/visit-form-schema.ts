@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_PHOTOS_PER_VISIT } from '@/constants/limits';
 import { strings } from '@/constants/translations/en';

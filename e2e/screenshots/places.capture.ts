@@ -29,7 +29,8 @@ defineScenario('first use', {}, async (page, capture) => {
 });
 
 defineScenario('place list', { diary: 'demo' }, async (page, capture) => {
-  await capture('places');
+  await pressButton(page, 'Not now');
+await capture('places');
   await enterText(page, 'Search places, dishes and notes', 'ramen');
   await capture('places-search');
   await enterText(page, 'Search places, dishes and notes', 'haggis');

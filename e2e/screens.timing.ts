@@ -69,9 +69,13 @@ async function timeScreens(page: Page) {
   times['open Journal'] = await timeAction(
     page,
     () => pressTab(page, 'Journal'),
-    '[aria-label="Log a visit"]',
+    '[role="button"][aria-label*="day "]:not([aria-label*="Visited, "])',
   );
-  times['open Insights'] = await timeAction(page, () => pressTab(page, 'Insights'), 'svg');
+  times['open Insights'] = await timeAction(
+    page,
+    () => pressTab(page, 'Insights'),
+    '[aria-label^="Visits: "]',
+  );
   return times;
 }
 

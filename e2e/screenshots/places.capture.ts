@@ -30,7 +30,7 @@ defineScenario('first use', {}, async (page, capture) => {
 
 defineScenario('place list', { diary: 'demo' }, async (page, capture) => {
   await pressButton(page, 'Not now');
-await capture('places');
+  await capture('places');
   await enterText(page, 'Search places, dishes and notes', 'ramen');
   await capture('places-search');
   await enterText(page, 'Search places, dishes and notes', 'haggis');

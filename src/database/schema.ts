@@ -67,6 +67,7 @@ CREATE INDEX visits_by_local_time ON visits (
 );
 CREATE INDEX visits_by_month ON visits (substr(localTime, 1, 7));
 CREATE INDEX visits_by_day_of_year ON visits (substr(localTime, 6, 5), localTime);
+CREATE INDEX visit_notes_by_place ON visits (placeId, searchNotes, visitedAt) WHERE searchNotes IS NOT NULL;
 CREATE INDEX visits_by_creation ON visits (createdAt);
 
 CREATE TABLE items (
@@ -86,6 +87,7 @@ CREATE TABLE items (
   searchNotes TEXT
 ) STRICT;
 CREATE INDEX items_by_visit ON items (visitId, sortIndex);
+CREATE INDEX item_notes_by_place ON items (placeId, searchNotes) WHERE searchNotes IS NOT NULL;
 CREATE INDEX items_by_dish ON items (placeId, nameKey);
 
 -- ownerId cannot be a foreign key, so visitId and itemId are stored and the owner is derived.

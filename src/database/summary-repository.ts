@@ -60,8 +60,8 @@ const UPSERT_SEARCH_CONTENT = `
   INSERT INTO place_search (placeId, content)
   SELECT id, concat_ws(' ', searchName, searchDetails,
     (SELECT group_concat(dishes.searchName, ' ') FROM dishes WHERE placeId = places.id),
-    (SELECT group_concat(searchNotes, ' ') FROM visits WHERE placeId = places.id),
-    (SELECT group_concat(searchNotes, ' ') FROM items WHERE placeId = places.id)
+    (SELECT group_concat(searchNotes, ' ') FROM visits WHERE placeId = places.id AND searchNotes IS NOT NULL),
+    (SELECT group_concat(searchNotes, ' ') FROM items WHERE placeId = places.id AND searchNotes IS NOT NULL)
   )
   FROM places WHERE id IN ${PLACE_IDS}
   ON CONFLICT DO UPDATE SET content = excluded.content`;

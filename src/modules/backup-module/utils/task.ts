@@ -15,8 +15,8 @@ export interface Task {
 
 export class TaskCancelledError extends Error {}
 
-/** Just under two frames: React Native fires a timer on the next frame at the earliest. */
-const TIME_SLICE_MS = 30;
+/** Short enough for a tap on Cancel. Each yield idles until React Native's next frame. */
+const TIME_SLICE_MS = 50;
 
 /** `onProgress` is called for each new stage, and within a stage once per time slice. */
 export function createTask(signal?: AbortSignal, onProgress?: (progress: Progress) => void): Task {

@@ -72,14 +72,15 @@ export function readMatchingTexts(
     tieBreaker: string,
   ): string => `(
     SELECT ${column} FROM (
-      SELECT *, ${createTermCountSql(searchColumn, terms)} AS termCount FROM ${table} WHERE placeId = page.value
+      SELECT *, ${createTermCountSql(searchColumn, terms)} AS termCount FROM ${table}
+      WHERE placeId = page.value AND ${searchColumn} IS NOT NULL
     ) WHERE termCount > 0 ORDER BY termCount DESC, ${tieBreaker} LIMIT 1
   )`;
   return executor.query(
     `SELECT page.value AS placeId,
        ${selectBestText('dishes', 'name', 'searchName', 'orderCount DESC')} AS dishName,
        ${selectBestText('visits', 'notes', 'searchNotes', 'visitedAt DESC')} AS visitNotes,
-       ${selectBestText('items', 'notes', 'searchNotes', 'id')} AS itemNotes
+       ${selectBestText('items', 'notes', 'searchNotes', 'searchNotes')} AS itemNotes
      FROM json_each(?) AS page`,
     [...terms, ...terms, ...terms, JSON.stringify(placeIds)],
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE, SPACE } from '@/constants/sizes';
+import { HEADING_MAX_FONT_SCALE, SPACE } from '@/constants/sizes';
 
 import { AppText } from './AppText';
 import { Stack } from './Stack';
@@ -29,7 +29,7 @@ export function FirstUseMessage({
           role="heading"
           variant="heading"
           isCentered
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
         >
           {title}
         </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/palette';
-import { BAR_MAX_FONT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
+import { HEADING_MAX_FONT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
@@ -35,7 +35,7 @@ export function StatusMessage({
         role="heading"
         variant="amount"
         isCentered
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
       >
         {title}
       </AppText>

@@ -7,6 +7,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Cap on system text scaling for large titles and fixed bars, which cannot scroll. */
 export const BAR_MAX_FONT_SCALE = 1.35;
 
+/** Cap for the headings of messages and dialogs, which must stay larger than their body text. */
+export const HEADING_MAX_FONT_SCALE = 1.6;
+
 /** One family per weight and no `fontWeight`: Android would fall back to the system font. */
 export const TYPOGRAPHY = {
   display: { fontFamily: 'Inter_700Bold', fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },

@@ -133,3 +133,12 @@ test('Delete all data also clears the search', async () => {
 
   expect(getRowNames()).toEqual(['Bar Almendra']);
 });
+
+test('a search without a match can become the name of a new place', async () => {
+  await renderApp(records);
+  await enterText(SEARCH_LABEL, 'The Copper Kettle');
+
+  await pressButton('Add place');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('The Copper Kettle');
+});

@@ -80,8 +80,8 @@ export const visit = {
       return `${parts.length > 0 ? `This also deletes its ${parts.join(' and ')}. ` : ''}It can't be undone.`;
     },
     deleted: 'Visit deleted',
-    emptyTitle: 'Just the date so far',
-    emptyMessage: 'Add ratings, dishes, photos or the bill whenever you like.',
+    emptyTitle: 'How was it?',
+    emptyMessage: 'Add ratings, photos, notes or the bill whenever you like.',
     addDetails: 'Add details',
     formatViewPhoto: (name: string) => `View photo of ${name}`,
   },

@@ -62,14 +62,26 @@ export function PlaceList({ store, addLabel, reminders }: PlaceListProps): React
               label={text.clear}
               onPress={() => store.setState({ ...store.getInitialState(), sort: filter.sort })}
             />
+            <Button
+              variant="text"
+              icon="add"
+              label={addLabel}
+              onPress={() =>
+                navigation.navigate('PlaceEditor', {
+                  prefill: { name: filter.searchText.trim() || undefined },
+                })
+              }
+            />
           </StatusMessage>
         }
       />
-      <FloatingButton
-        icon="add"
-        label={addLabel}
-        onPress={() => navigation.navigate('PlaceEditor', {})}
-      />
+      {query.rows?.length !== 0 && (
+        <FloatingButton
+          icon="add"
+          label={addLabel}
+          onPress={() => navigation.navigate('PlaceEditor', {})}
+        />
+      )}
     </>
   );
 }

@@ -47,11 +47,8 @@ export function VisitDetailScreen({
   const localTime = toLocalTime(visit.visitedAt, visit.utcOffsetMinutes);
   const totalMinor = calculateTotalMinor(visit.billMinor, visit.tipMinor);
   const hasRatings = RATING_CATEGORIES.some((category) => visit[category] !== null);
-  const isEmpty =
-    !hasRatings &&
-    !visit.notes &&
-    totalMinor === null &&
-    visit.items.length + visit.photos.length === 0;
+  const hasNoDetails =
+    !hasRatings && !visit.notes && totalMinor === null && visit.photos.length === 0;
   const deleteMessage = text.formatDeleteMessage(
     visit.items.length,
     listPhotoFileNames(visit).length,
@@ -115,7 +112,7 @@ export function VisitDetailScreen({
       )}
       {visit.items.length > 0 && <VisitItemsCard items={visit.items} currency={visit.currency} />}
       {totalMinor !== null && <ReceiptCard visit={visit} totalMinor={totalMinor} />}
-      {isEmpty && (
+      {hasNoDetails && (
         <StatusMessage icon="edit-note" title={text.emptyTitle} message={text.emptyMessage}>
           <Button variant="secondary" label={text.addDetails} onPress={openEditor} />
         </StatusMessage>

@@ -67,6 +67,11 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'benchmarks/build/', 'test-results/'] },
   expoConfig,
   { settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } } },
+  {
+    // benchmarks/package.json is installed only when a benchmark runs.
+    files: ['benchmarks/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^esbuild$', '^better-sqlite3$'] }] },
+  },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],

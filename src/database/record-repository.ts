@@ -43,19 +43,6 @@ export async function writeRecords(
   await refreshSummaries(transaction, [...placeIds]);
 }
 
-/** Reads every record, in insertion order. Call it in a transaction for a consistent snapshot. */
-export async function readAllRecords(executor: SqlExecutor): Promise<DiaryRecords> {
-  function readTable<Result>(table: keyof DiaryRecords): Promise<Result[]> {
-    return executor.query<Result>(`SELECT ${RECORD_COLUMNS[table]} FROM ${table} ORDER BY rowid`);
-  }
-  return {
-    places: await readTable<Place>('places'),
-    visits: await readTable<Visit>('visits'),
-    items: await readTable<Item>('items'),
-    photos: await readTable<Photo>('photos'),
-  };
-}
-
 function createPlaceRow(place: Place): Row {
   return {
     ...place,

@@ -1,8 +1,7 @@
 import { buildItem, buildPlace, buildVisit } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { enterText, pressButton, pressTab, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
-
-import { readAllRecords } from '@/database/record-repository';
 
 const DIARY = {
   places: [buildPlace()],

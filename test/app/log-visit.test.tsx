@@ -1,8 +1,7 @@
 import { buildPlace, buildVisit } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { enterText, pressButton, pressTab, renderApp } from '@test/support/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-import { readAllRecords } from '@/database/record-repository';
 
 const SEARCH_LABEL = 'Search or name a place';
 

@@ -1,10 +1,9 @@
 import { buildItem, buildPhoto, buildPlace, buildVisit } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { openPlace, openVisit } from '@test/support/diary-steps';
 import { pressButton, pressTab, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
-import { readAllRecords } from '@/database/record-repository';
 
 const records = {
   places: [

@@ -1,9 +1,8 @@
 import { buildPlace } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { openPlace } from '@test/support/diary-steps';
 import { enterText, flushUpdates, pressButton, renderApp } from '@test/support/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-import { readAllRecords } from '@/database/record-repository';
 
 async function startPlace(fields, records = {}) {
   const device = await renderApp(records);

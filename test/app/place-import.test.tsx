@@ -1,4 +1,5 @@
 import { buildPlace } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { createPickedFile, readImportFixture } from '@test/support/import-files';
 import {
   enterText,
@@ -8,8 +9,6 @@ import {
   renderApp,
 } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
-
-import { readAllRecords } from '@/database/record-repository';
 
 async function openImport(records) {
   const device = await renderApp(records);

@@ -1,7 +1,7 @@
 import { createRandom } from '@dev/diaries/random';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { createTestDevice } from '@test/support/test-device';
 
-import { readAllRecords } from '@/database/record-repository';
 import { readPlaceSummary } from '@/modules/place-module/repository/place-repository';
 import { readDishes } from '@/modules/visit-module/repository/dish-repository';
 

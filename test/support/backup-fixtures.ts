@@ -1,9 +1,9 @@
 import { buildItem, buildPhoto, buildPlace, buildVisit } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { createMemoryReader } from '@dev/memory-directory';
 import JSZip from 'jszip';
 import { createHash } from 'node:crypto';
 
-import { readAllRecords } from '@/database/record-repository';
 import { writeBackupFile } from '@/modules/backup-module/services/backup-service';
 import { applyRestore, planRestore } from '@/modules/backup-module/services/restore-service';
 import { createTask } from '@/modules/backup-module/utils/task';

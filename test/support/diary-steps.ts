@@ -1,4 +1,4 @@
-import { readAllRecords } from '@/database/record-repository';
+import { readAllRecords } from '@dev/diaries/record-reader';
 
 import { enterText, pressButton, pressTab } from './render-app';
 import type { TestDevice } from './test-device';

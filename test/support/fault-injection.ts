@@ -1,7 +1,8 @@
+import { readAllRecords } from '@dev/diaries/record-reader';
+
 import type { ServiceContext } from '@/context/runtime';
 import { createDatabase } from '@/database/database';
 import { openDatabase } from '@/database/open-database';
-import { readAllRecords } from '@/database/record-repository';
 import { readSettings } from '@/database/settings-repository';
 import { deleteStaleFiles } from '@/modules/photo-module/services/file-cleanup-service';
 

@@ -1,9 +1,8 @@
 import { buildPlace } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { createPickedFile, IMPORT_FIXTURES, readImportFixture } from '@test/support/import-files';
 import { createTestDevice } from '@test/support/test-device';
 import * as fc from 'fast-check';
-
-import { readAllRecords } from '@/database/record-repository';
 
 import { importPlaces, previewImport } from './place-import-service';
 

@@ -1,7 +1,6 @@
 import { buildPlace } from '@dev/diaries/record-builders';
+import { readAllRecords } from '@dev/diaries/record-reader';
 import { createTestDevice } from '@test/support/test-device';
-
-import { readAllRecords } from '@/database/record-repository';
 
 import { findOrCreatePlace } from './log-visit-service';
 

@@ -1,5 +1,5 @@
 import { buildItem, buildPlace, buildVisit } from '@dev/diaries/record-builders';
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 import { enterText, pressButton, pressTab, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 

@@ -1,5 +1,5 @@
 import { buildPlace } from '@dev/diaries/record-builders';
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 import { openPlace } from '@test/support/diary-steps';
 import { enterText, flushUpdates, pressButton, renderApp } from '@test/support/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';

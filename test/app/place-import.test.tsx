@@ -1,5 +1,5 @@
 import { buildPlace } from '@dev/diaries/record-builders';
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 import { createPickedFile, readImportFixture } from '@test/support/import-files';
 import {
   enterText,

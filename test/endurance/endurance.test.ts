@@ -1,5 +1,5 @@
 import { createRandom } from '@dev/diaries/random';
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 import { createTestDevice } from '@test/support/test-device';
 
 import { readPlaceSummary } from '@/modules/place-module/repository/place-repository';

@@ -1,5 +1,5 @@
 import { buildItem, buildPhoto, buildPlace, buildVisit } from '@dev/diaries/record-builders';
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 import { createMemoryReader } from '@dev/memory-directory';
 import JSZip from 'jszip';
 import { createHash } from 'node:crypto';

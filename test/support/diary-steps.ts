@@ -1,4 +1,4 @@
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 
 import { enterText, pressButton, pressTab } from './render-app';
 import type { TestDevice } from './test-device';

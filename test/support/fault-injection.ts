@@ -1,4 +1,4 @@
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 
 import type { ServiceContext } from '@/context/runtime';
 import { createDatabase } from '@/database/database';

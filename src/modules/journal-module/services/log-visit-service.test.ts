@@ -1,5 +1,5 @@
 import { buildPlace } from '@dev/diaries/record-builders';
-import { readAllRecords } from '@dev/diaries/record-reader';
+import { readAllRecords } from '@test/support/record-reader';
 import { createTestDevice } from '@test/support/test-device';
 
 import { findOrCreatePlace } from './log-visit-service';

@@ -142,3 +142,15 @@ test('"Finish later" keeps a photo that is still being imported', async () => {
 
   expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
 });
+
+test('Discard closes the editor even if a picker never returns', async () => {
+  const device = await startVisit();
+  device.photoPicker.takePhoto.mockReturnValue(new Promise(() => undefined));
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'Add visit' })).toBeOnTheScreen();
+});

@@ -69,7 +69,7 @@ export function useVisitEditor(target: VisitTarget, data: VisitEditorData): Visi
         cancelLabel: strings.common.unsavedChanges.keepEditing,
       });
       if (choice === null) return false;
-      await photos.waitForImport();
+      if (choice === 'keep') await photos.waitForImport();
 
       const write =
         choice === 'keep' ? draftWriter.writeDraft : () => discardDraft(runtime, target);

@@ -10,6 +10,10 @@ export const LATEST_ITEM_FIRST = `${LATEST_VISIT_FIRST}, items.sortIndex DESC, i
 /** A visit's own photos come before those of its items. */
 export const VISIT_PHOTO_ORDER = 'photos.itemId IS NOT NULL, photos.sortIndex, photos.id';
 
+/** The item names of a row of `visits`, in order and joined by commas. */
+export const VISIT_ITEM_NAMES =
+  "(SELECT group_concat(name, ', ' ORDER BY sortIndex) FROM items WHERE visitId = visits.id)";
+
 const PLACE_IDS = '(SELECT value FROM json_each(?))';
 
 const UPDATE_PLACE_AGGREGATES = `

@@ -1,4 +1,5 @@
 import { formatCount } from '../numbers';
+import { formatDeletionWarning } from './deletion';
 
 export const place = {
   title: 'Places',
@@ -57,13 +58,11 @@ export const place = {
     noNotesTitle: 'No notes yet',
     noNotesMessage: 'Notes about this place, and from each visit, appear here.',
     formatDeleteTitle: (name: string) => `Delete ${name}?`,
-    formatDeleteMessage: (visitCount: number, photoCount: number) => {
-      const parts = [
+    formatDeleteMessage: (visitCount: number, photoCount: number) =>
+      formatDeletionWarning('This also deletes', [
         visitCount > 0 && formatCount(visitCount, 'visit'),
         photoCount > 0 && formatCount(photoCount, 'photo'),
-      ].filter(Boolean);
-      return `${parts.length > 0 ? `This also deletes ${parts.join(' and ')}. ` : ''}It can't be undone.`;
-    },
+      ]),
     deleted: 'Place deleted',
   },
   editor: {

@@ -1,4 +1,5 @@
 import { formatCount } from '../numbers';
+import { formatDeletionWarning } from './deletion';
 
 export const visit = {
   title: 'Visit',
@@ -72,13 +73,11 @@ export const visit = {
     edit: 'Edit visit',
     delete: 'Delete visit',
     deleteTitle: 'Delete this visit?',
-    formatDeleteMessage: (itemCount: number, photoCount: number) => {
-      const parts = [
+    formatDeleteMessage: (itemCount: number, photoCount: number) =>
+      formatDeletionWarning('This also deletes its', [
         itemCount > 0 && formatCount(itemCount, 'dish or drink', 'dishes and drinks'),
         photoCount > 0 && formatCount(photoCount, 'photo'),
-      ].filter(Boolean);
-      return `${parts.length > 0 ? `This also deletes its ${parts.join(' and ')}. ` : ''}It can't be undone.`;
-    },
+      ]),
     deleted: 'Visit deleted',
     emptyTitle: 'How was it?',
     emptyMessage: 'Add ratings, photos, notes or the bill whenever you like.',

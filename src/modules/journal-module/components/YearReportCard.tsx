@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { Stack } from '@/components/Stack';
 import { strings } from '@/constants/translations/en';
 import { useRuntime } from '@/context/runtime';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 import { shareYearReport } from '../services/year-report-service';
 
@@ -20,9 +20,14 @@ const text = strings.journal.insights.report;
 
 export function YearReportCard({ year }: YearReportCardProps): ReactElement {
   const runtime = useRuntime();
-  const { mutate, isPending, isError } = useMutation({
-    mutationFn: () => shareYearReport(runtime, year),
-  });
+  const { isRunning, runExclusive } = useExclusiveAction();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function shareReport(): Promise<void> {
+    setHasFailed(false);
+    await shareYearReport(runtime, year).catch(() => setHasFailed(true));
+  }
+
   return (
     <Card>
       <Stack isRow gap="md">
@@ -36,8 +41,13 @@ export function YearReportCard({ year }: YearReportCardProps): ReactElement {
           </AppText>
         </Stack>
       </Stack>
-      <ErrorText message={isError ? text.failure : null} />
-      <Button icon="ios-share" label={text.share} isBusy={isPending} onPress={mutate} />
+      <ErrorText message={hasFailed ? text.failure : null} />
+      <Button
+        icon="ios-share"
+        label={text.share}
+        isBusy={isRunning}
+        onPress={() => runExclusive(shareReport)}
+      />
     </Card>
   );
 }

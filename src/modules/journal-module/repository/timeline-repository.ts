@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/adapters/sql-connection';
 import { queryPage } from '@/database/paging';
-import { VISIT_PHOTO_ORDER } from '@/database/summary-repository';
+import { VISIT_ITEM_NAMES, VISIT_PHOTO_ORDER } from '@/database/summary-repository';
 import type { LocalTime } from '@/utils/dates';
 
 import { selectOverallRating } from '@/database/overall-rating';
@@ -36,8 +36,7 @@ const MAX_ANNIVERSARY_VISITS = 5;
 const SELECT_VISITS = `
   SELECT visits.id, localTime, places.name AS placeName, cuisine, billMinor, tipMinor, currency,
     visits.notes, ${selectOverallRating((category) => `visits.${category}`)} AS rating,
-    (SELECT group_concat(name, ', ' ORDER BY sortIndex) FROM items WHERE visitId = visits.id)
-      AS itemNames,
+    ${VISIT_ITEM_NAMES} AS itemNames,
     (SELECT json_group_array(fileName ORDER BY ${VISIT_PHOTO_ORDER}) FROM photos WHERE visitId = visits.id)
       AS photoFileNamesJson
   FROM visits CROSS JOIN places ON places.id = visits.placeId`;

@@ -1,7 +1,11 @@
 import type { SqlExecutor } from '@/adapters/sql-connection';
 import { selectOverallRating } from '@/database/overall-rating';
 import { queryPage } from '@/database/paging';
-import { LATEST_VISIT_FIRST, VISIT_PHOTO_ORDER } from '@/database/summary-repository';
+import {
+  LATEST_VISIT_FIRST,
+  VISIT_ITEM_NAMES,
+  VISIT_PHOTO_ORDER,
+} from '@/database/summary-repository';
 import type { Visit } from '@/types/records';
 import type { LocalTime } from '@/utils/dates';
 
@@ -31,7 +35,7 @@ export function readVisitPage(
     executor,
     `SELECT id, localTime, ${selectOverallRating((category) => category)} AS rating,
        billMinor, tipMinor, currency, partySize,
-       (SELECT group_concat(name, ', ' ORDER BY sortIndex) FROM items WHERE visitId = visits.id) AS itemNames,
+       ${VISIT_ITEM_NAMES} AS itemNames,
        (SELECT fileName FROM photos WHERE visitId = visits.id ORDER BY ${VISIT_PHOTO_ORDER} LIMIT 1) AS coverFileName
      FROM visits WHERE placeId = ? ORDER BY ${LATEST_VISIT_FIRST}`,
     [placeId],
